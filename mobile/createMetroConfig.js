@@ -1,0 +1,15 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** Returns the Metro configuration for the entry point in `projectRoot`. */
+function createMetroConfig(projectRoot) {
+  return withNativeWind(getDefaultConfig(projectRoot), {
+    input: path.join(__dirname, 'global.css'),
+    configPath: path.join(__dirname, 'tailwind.config.js'),
+    disableTypeScriptGeneration: true,
+    inlineRem: 16,
+  });
+}
+
+module.exports = { createMetroConfig };
