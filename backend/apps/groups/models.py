@@ -1,0 +1,41 @@
+from django.db import models
+from django.db.models import Q
+
+from apps.accounts.models import User
+from apps.common.models import BaseModel
+from apps.tours.models import Tour
+
+GROUP_CAPACITY = 4
+
+
+class GroupMemberStatus(models.TextChoices):
+    INVITED = "invited"
+    JOINED = "joined"
+    REMOVED = "removed"
+
+
+class Group(BaseModel):
+    tour = models.ForeignKey(Tour, models.CASCADE, related_name="groups")
+    leader = models.ForeignKey(User, models.PROTECT, related_name="led_groups")
+    invite_code = models.CharField(max_length=8, unique=True)
+
+
+class GroupMember(BaseModel):
+    """The leader is a joined member too."""
+
+    group = models.ForeignKey(Group, models.CASCADE, related_name="members")
+    # Repeats `group.tour` for the unique constraint.
+    tour = models.ForeignKey(Tour, models.CASCADE, related_name="group_members")
+    user = models.ForeignKey(User, models.PROTECT, null=True, related_name="group_memberships")
+    invited_phone = models.CharField(max_length=16, blank=True, db_index=True)
+    status = models.CharField(max_length=10, choices=GroupMemberStatus)
+    joined_at = models.DateTimeField(null=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["tour", "user"],
+                condition=Q(status=GroupMemberStatus.JOINED),
+                name="one_group_per_tour",
+            ),
+        ]

@@ -1,0 +1,62 @@
+from collections.abc import Iterable, Mapping
+from uuid import UUID
+
+from apps.notifications.live_updates import publish_invalidation
+from apps.notifications.models import Notification, NotificationScreen, NotificationType
+
+
+def notify_users(
+    *,
+    user_ids: Iterable[UUID],
+    text: str,
+    notification_type: NotificationType,
+    screen: NotificationScreen,
+    tour_id: UUID,
+    ref_id: UUID | str | None = None,
+    deduplication_key: str = "",
+) -> None:
+    """Send the same `text` to each of `user_ids`."""
+    notify_each_user(
+        text_by_user_id=dict.fromkeys(user_ids, text),
+        notification_type=notification_type,
+        screen=screen,
+        tour_id=tour_id,
+        ref_id=ref_id,
+        deduplication_key=deduplication_key,
+    )
+
+
+def notify_each_user(
+    *,
+    text_by_user_id: Mapping[UUID, str],
+    notification_type: NotificationType,
+    screen: NotificationScreen,
+    tour_id: UUID,
+    ref_id: UUID | str | None = None,
+    deduplication_key: str = "",
+) -> None:
+    """Store notifications in the current transaction. `ref_id` names the subject; the default is the tour."""
+    Notification.objects.bulk_create(
+        (
+            Notification(
+                user_id=user_id,
+                text=text,
+                type=notification_type,
+                screen=screen,
+                tour_id=tour_id,
+                ref_id=str(ref_id or tour_id),
+                deduplication_key=deduplication_key,
+            )
+            for user_id, text in text_by_user_id.items()
+        ),
+        ignore_conflicts=True,
+    )
+    publish_invalidation(user_ids=text_by_user_id)
+
+
+def delete_request_notifications(*, ref_ids: Iterable[UUID | str]) -> None:
+    """Remove the notifications that asked for an answer to the now resolved `ref_ids`."""
+    Notification.objects.filter(
+        ref_id__in=[str(ref_id) for ref_id in ref_ids],
+        type__in=[NotificationType.REQUEST, NotificationType.INVITE],
+    ).delete()

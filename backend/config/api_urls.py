@@ -1,0 +1,5 @@
+"""The routes under `/api/v1`, from which `openapi.yaml` is generated."""
+
+from django.urls import URLResolver
+
+urlpatterns: list[URLResolver] = []

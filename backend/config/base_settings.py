@@ -1,0 +1,105 @@
+"""Settings that production (`config.settings`) and development (`dev.settings`) share."""
+
+from pathlib import Path
+from typing import Any
+
+import environ
+
+env = environ.Env()
+
+BASE_DIRECTORY = Path(__file__).resolve().parent.parent
+
+INSTALLED_APPS = [
+    "rest_framework",
+    "drf_spectacular",
+    "apps.common",
+    "apps.accounts",
+    "apps.notifications",
+    "apps.tours",
+    "apps.registrations",
+    "apps.groups",
+    "apps.carpools",
+    "apps.flights",
+    "apps.rooms",
+    "apps.payments",
+    "apps.announcements",
+    "apps.invoices",
+    "apps.workflows",
+    "apps.organiser",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.middleware.gzip.GZipMiddleware",
+    "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
+]
+
+ROOT_URLCONF = "config.urls"
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
+
+USE_I18N = False
+USE_TZ = True
+TIME_ZONE = "Asia/Karachi"
+
+
+def build_database_settings(database_url: str) -> dict[str, Any]:
+    """Return the `DATABASES` entry for `database_url`, with a connection pool and a lock timeout."""
+    database: dict[str, Any] = env.db_url_config(database_url)
+    database["CONN_HEALTH_CHECKS"] = True
+    database["OPTIONS"] = {
+        **database.get("OPTIONS", {}),
+        "options": "-c lock_timeout=5s",
+        "pool": {"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", 10), "timeout": 10},
+    }
+    return database
+
+
+REST_FRAMEWORK: dict[str, Any] = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["apps.accounts.authentication.SessionTokenAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_SCHEMA_CLASS": "apps.common.schema.ErrorAwareSchema",
+    "EXCEPTION_HANDLER": "apps.common.error_responses.handle_exception",
+    "JSON_UNDERSCOREIZE": {"no_underscore_before_number": True},
+    "COERCE_DECIMAL_TO_STRING": False,
+    "NUM_PROXIES": env.int("PROXY_COUNT", 0),
+    "UNAUTHENTICATED_USER": None,
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Karwan API",
+    "VERSION": "1",
+    "SERVERS": [{"url": "/api/v1"}],
+    "SCHEMA_PATH_PREFIX": "/api/v1",
+    "SCHEMA_PATH_PREFIX_TRIM": True,
+    "CAMELIZE_NAMES": True,
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_NAME_OVERRIDES": {
+        "Equipment": "apps.registrations.models.Equipment",
+        "Gender": "apps.accounts.models.Gender",
+        "GroupMemberStatus": "apps.groups.models.GroupMemberStatus",
+        "Holes": "apps.registrations.models.Holes",
+        "NotificationScreen": "apps.notifications.models.NotificationScreen",
+        "NotificationType": "apps.notifications.models.NotificationType",
+        "PaymentKind": "apps.payments.models.PaymentKind",
+        "PaymentMethod": "apps.payments.models.PaymentMethod",
+        "RegistrationStatus": "apps.registrations.models.RegistrationStatus",
+        "RequestStatus": "apps.common.match_requests.RequestStatus",
+        "Role": "apps.accounts.models.Role",
+        "RoomType": "apps.registrations.models.RoomType",
+        "TourStatus": "apps.tours.models.TourStatus",
+        "TransportMode": "apps.registrations.models.TransportMode",
+    },
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.hooks.postprocess_schema_enums",
+        "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
+    ],
+}
+
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TIMEZONE = TIME_ZONE

@@ -1,0 +1,10 @@
+"""Settings of the pytest suite."""
+
+from dev.settings import *  # noqa: F403
+from dev.settings import DATABASES
+
+ROOT_URLCONF = "config.urls"
+PUBLIC_URL = "https://karwan.example"
+
+# Race tests hold one connection per thread.
+DATABASES["default"]["OPTIONS"]["pool"]["max_size"] = 25
