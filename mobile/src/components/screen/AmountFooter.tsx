@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+
+import { formatMoney } from '@/lib/formatting';
+
+import { Button, type ButtonProps } from '../controls/Button';
+import { Text } from '../primitives/Text';
+
+interface AmountFooterProps {
+  label: string;
+  /** `null` while the server has not priced anything yet. */
+  amount: number | null;
+  action: ButtonProps;
+}
+
+/** An amount beside a screen's main action. The action wraps below when both do not fit. */
+export function AmountFooter({ label, amount, action }: AmountFooterProps) {
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
+      <View accessible className="max-w-full grow">
+        <Text variant="secondary" maxFontSizeMultiplier={1.4}>
+          {label}
+        </Text>
+        <Text variant="heading">{amount === null ? 'PKR —' : formatMoney(amount)}</Text>
+      </View>
+      <Button className="min-w-28 grow" {...action} />
+    </View>
+  );
+}
+
+/** One centred sentence under a footer's button, such as why it is disabled. */
+export function FooterNote({ text }: { text: string }) {
+  return (
+    <Text variant="secondary" className="text-center">
+      {text}
+    </Text>
+  );
+}
