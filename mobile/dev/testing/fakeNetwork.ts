@@ -1,0 +1,21 @@
+/** Stands in for expo-network in Jest. */
+import type { NetworkState } from 'expo-network';
+
+type Listener = (state: NetworkState) => void;
+
+const listeners = new Set<Listener>();
+let networkState: NetworkState = { isConnected: true };
+
+export async function getNetworkStateAsync(): Promise<NetworkState> {
+  return networkState;
+}
+
+export function addNetworkStateListener(listener: Listener): { remove: () => void } {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
+export function setConnected(isConnected: boolean): void {
+  networkState = { isConnected };
+  listeners.forEach((listener) => listener(networkState));
+}
