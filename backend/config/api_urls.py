@@ -1,5 +1,7 @@
 """The routes under `/api/v1`, from which `openapi.yaml` is generated."""
 
-from django.urls import URLResolver
+from django.urls import include, path
 
-urlpatterns: list[URLResolver] = []
+urlpatterns = [
+    path("", include("apps.accounts.urls")),
+]

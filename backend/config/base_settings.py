@@ -4,6 +4,7 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from celery.schedules import crontab
 
 env = environ.Env()
 
@@ -42,6 +43,9 @@ DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
 USE_I18N = False
 USE_TZ = True
 TIME_ZONE = "Asia/Karachi"
+
+SIGN_IN_CODES_PER_NUMBER_PER_DAY = env.int("SIGN_IN_CODES_PER_NUMBER_PER_DAY", 10)
+SIGN_IN_CODES_PER_ADDRESS_PER_HOUR = env.int("SIGN_IN_CODES_PER_ADDRESS_PER_HOUR", 300)
 
 
 def build_database_settings(database_url: str) -> dict[str, Any]:
@@ -103,3 +107,9 @@ SPECTACULAR_SETTINGS = {
 
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TIMEZONE = TIME_ZONE
+CELERY_BEAT_SCHEDULE = {
+    "purge-expired-credentials": {
+        "task": "apps.accounts.tasks.purge_expired_credentials",
+        "schedule": crontab(hour=3, minute=0),
+    },
+}

@@ -7,3 +7,4 @@ SECRET_KEY = env.str("SECRET_KEY")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 PUBLIC_URL = env.str("PUBLIC_URL")
 DATABASES = {"default": build_database_settings(env.str("DATABASE_URL"))}
+SMS_GATEWAY_ADDRESS = env.str("SMS_GATEWAY_ADDRESS")

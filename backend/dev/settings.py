@@ -27,3 +27,4 @@ CORS_EXPOSE_HEADERS = ["Content-Disposition", "Retry-After"]
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 CELERY_TASK_ALWAYS_EAGER = True
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+SMS_GATEWAY_ADDRESS = "{digits}@sms.invalid"

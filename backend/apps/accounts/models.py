@@ -38,6 +38,9 @@ class User(BaseModel):
     class Meta:
         constraints = [
             models.UniqueConstraint(fields=["phone"], condition=~Q(phone=""), name="unique_user_phone"),
+            models.UniqueConstraint(
+                fields=["push_token"], condition=~Q(push_token=""), name="unique_user_push_token"
+            ),
         ]
 
     @property
@@ -49,3 +52,20 @@ class SessionToken(BaseModel):
     user = models.ForeignKey(User, models.CASCADE, related_name="session_tokens")
     token_hash = models.CharField(max_length=64, unique=True)
     last_used_at = models.DateTimeField()
+
+
+class SignInState(BaseModel):
+    """The sign-in attempts of one phone number, with or without an account. Each attempt locks this row."""
+
+    phone = models.CharField(max_length=16, unique=True)
+    failed_attempt_count = models.PositiveSmallIntegerField(default=0)
+    locked_until = models.DateTimeField(null=True)
+
+
+class SignInCode(BaseModel):
+    state = models.ForeignKey(SignInState, models.CASCADE, related_name="codes")
+    code_hash = models.CharField(max_length=60)
+    expires_at = models.DateTimeField()
+    is_used = models.BooleanField(default=False)
+    # The `requestId` of the request that used this code. Only a retry of that request can use it again.
+    request_id = models.CharField(max_length=64, blank=True)
