@@ -132,8 +132,8 @@ export const TourCover = memo(function TourCover({ seed, height, sceneName }: To
         preserveAspectRatio="xMidYMax slice"
       >
         <Gradients scene={scene} id={id} />
+        <Sky scene={scene} id={id} />
         <G transform={`matrix(${scene.isMirrored ? `-1 0 0 1 ${SCENE_WIDTH} 0` : '1 0 0 1 0 0'})`}>
-          <Sky scene={scene} id={id} />
           <Mountains scene={scene} id={id} />
           <Course scene={scene} id={id} />
         </G>

@@ -69,13 +69,14 @@ export function createScene(seed: string, sceneName?: SceneName) {
   return {
     palette: SCENE_PALETTES[sceneName ?? seededName],
     isMirrored: getRandom(0, 1) === 1,
-    sun: { x: getRandom(150, 290), y: getRandom(88, 96), radius: getRandom(17, 23) },
+    // The top left stays clear for a card's badge.
+    sun: { x: getRandom(240, 310), y: getRandom(88, 96), radius: getRandom(17, 23) },
     stars: Array.from({ length: 22 }, () => ({
       x: getRandom(0, SCENE_WIDTH),
       y: getRandom(6, 92),
       radius: getRandom(4, 9) / 10,
     })),
-    birdsX: getRandom(80, 130),
+    birdsX: getRandom(150, 190),
     farRidge: createRidge(getRandom, 84, 128),
     ridge: createRidge(getRandom, 100, 146),
     hills: createHills(getRandom, 152),
