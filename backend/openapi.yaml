@@ -91,6 +91,112 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /invitations/{invitationId}/decline:
+    post:
+      operationId: declineInvitation
+      parameters:
+      - in: path
+        name: invitationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invitations
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /invites/{code}:
+    get:
+      operationId: getInvite
+      parameters:
+      - in: path
+        name: code
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        description: The tour from which the code was entered.
+      tags:
+      - invites
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /invites/{code}/join:
+    post:
+      operationId: joinGroup
+      parameters:
+      - in: path
+        name: code
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        description: The tour from which the code was entered.
+      tags:
+      - invites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /me:
     get:
       operationId: getMe
@@ -134,6 +240,295 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: The `nextCursor` of the previous page.
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /notifications/{notificationId}/read:
+    post:
+      operationId: markNotificationRead
+      parameters:
+      - in: path
+        name: notificationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /notifications/read-all:
+    post:
+      operationId: markAllNotificationsRead
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/group:
+    get:
+      operationId: getGroup
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createGroup
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/group/leave:
+    post:
+      operationId: leaveGroup
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/group/members:
+    post:
+      operationId: inviteGroupMember
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteMemberInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/group/members/{memberId}:
+    delete:
+      operationId: removeGroupMember
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/group/reset-code:
+    post:
+      operationId: resetInviteCode
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
           description: ''
         4XX:
           description: The request was refused.
@@ -198,6 +593,215 @@ components:
       - male
       - unspecified
       type: string
+    Golfer:
+      type: object
+      description: An account as other golfers see it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        clubName:
+          type: string
+        handicap:
+          type: number
+          format: double
+          maximum: 54
+          minimum: -10
+          nullable: true
+      required:
+      - clubName
+      - handicap
+      - id
+      - name
+    Group:
+      type: object
+      description: A group as its joined members see it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        tour:
+          $ref: '#/components/schemas/TourHeading'
+        leaderId:
+          type: string
+          format: uuid
+        inviteCode:
+          type: string
+        inviteUrl:
+          type: string
+          readOnly: true
+        capacity:
+          type: integer
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/GroupMember'
+      required:
+      - capacity
+      - id
+      - inviteCode
+      - inviteUrl
+      - leaderId
+      - members
+      - tour
+    GroupMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/GroupMemberStatus'
+        golfer:
+          allOf:
+          - $ref: '#/components/schemas/Golfer'
+          nullable: true
+          description: Null for an invitee.
+        phone:
+          type: string
+          readOnly: true
+        isLeader:
+          type: boolean
+        registration:
+          allOf:
+          - $ref: '#/components/schemas/RegistrationProgress'
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - golfer
+      - id
+      - isLeader
+      - phone
+      - registration
+      - status
+    GroupMemberStatus:
+      enum:
+      - invited
+      - joined
+      - removed
+      type: string
+    Invite:
+      type: object
+      description: A group as anyone with its code sees it.
+      properties:
+        code:
+          type: string
+        tour:
+          $ref: '#/components/schemas/TourHeading'
+        leaderName:
+          type: string
+        memberCount:
+          type: integer
+          description: Joined and invited members, the leader included.
+        capacity:
+          type: integer
+        relation:
+          $ref: '#/components/schemas/InviteRelation'
+      required:
+      - capacity
+      - code
+      - leaderName
+      - memberCount
+      - relation
+      - tour
+    InviteMemberInputRequest:
+      type: object
+      properties:
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - phone
+    InviteRelation:
+      enum:
+      - none
+      - invited
+      - joined
+      - removed
+      - inOtherGroup
+      type: string
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/NotificationType'
+        screen:
+          $ref: '#/components/schemas/NotificationScreen'
+        tourId:
+          type: string
+          format: uuid
+        refId:
+          type: string
+        text:
+          type: string
+        read:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - read
+      - refId
+      - screen
+      - text
+      - tourId
+      - type
+    NotificationPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        nextCursor:
+          type: string
+          nullable: true
+        unreadCount:
+          type: integer
+      required:
+      - nextCursor
+      - results
+      - unreadCount
+    NotificationScreen:
+      enum:
+      - tour
+      - wizard
+      - summary
+      - invoice
+      - group
+      - invite
+      - carpool
+      - flights
+      - rooms
+      - organiserRegistration
+      type: string
+    NotificationType:
+      enum:
+      - invite
+      - request
+      - accepted
+      - declined
+      - cancelled
+      - groupChange
+      - flightChange
+      - carChange
+      - tourChange
+      - registrationChange
+      - payment
+      - announcement
+      - reminder
+      type: string
     PatchedProfileInputRequest:
       type: object
       properties:
@@ -235,6 +839,23 @@ components:
         pushToken:
           type: string
           maxLength: 512
+    RegistrationProgress:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/RegistrationStatus'
+        currentStep:
+          type: integer
+      required:
+      - currentStep
+      - status
+    RegistrationStatus:
+      enum:
+      - draft
+      - submitted
+      - waitlisted
+      - cancelled
+      type: string
     RequestCodeInputRequest:
       type: object
       properties:
@@ -270,6 +891,40 @@ components:
       required:
       - token
       - user
+    TourHeading:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        registrationClosesAt:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/TourStatus'
+      required:
+      - endDate
+      - id
+      - registrationClosesAt
+      - startDate
+      - status
+      - title
+    TourStatus:
+      enum:
+      - draft
+      - open
+      - closed
+      - completed
+      - cancelled
+      type: string
     User:
       type: object
       description: An account as its owner and the organisers see it.

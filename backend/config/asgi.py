@@ -1,7 +1,20 @@
 import os
 
+from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
+from django.urls import path
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-application = get_asgi_application()
+http_application = get_asgi_application()
+
+# The consumer imports models, which needs the app registry that `get_asgi_application` has loaded.
+from apps.notifications.consumers import LiveUpdateConsumer  # noqa: E402
+
+application = ProtocolTypeRouter(
+    {
+        "http": http_application,
+        # No origin check: the socket authenticates by a token in its first message, never by a cookie.
+        "websocket": URLRouter([path("ws", LiveUpdateConsumer.as_asgi())]),
+    }
+)

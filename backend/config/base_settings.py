@@ -88,6 +88,7 @@ SPECTACULAR_SETTINGS = {
         "Gender": "apps.accounts.models.Gender",
         "GroupMemberStatus": "apps.groups.models.GroupMemberStatus",
         "Holes": "apps.registrations.models.Holes",
+        "InviteRelation": "apps.groups.selectors.InviteRelation",
         "NotificationScreen": "apps.notifications.models.NotificationScreen",
         "NotificationType": "apps.notifications.models.NotificationType",
         "PaymentKind": "apps.payments.models.PaymentKind",
@@ -104,6 +105,17 @@ SPECTACULAR_SETTINGS = {
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
     ],
 }
+
+# Failed invite-code lookups in ten minutes. The address limit applies to signed-out clients only.
+INVITE_FAILURE_LIMIT_PER_USER = env.int("INVITE_FAILURE_LIMIT_PER_USER", 10)
+INVITE_FAILURE_LIMIT_PER_ADDRESS = env.int("INVITE_FAILURE_LIMIT_PER_ADDRESS", 60)
+
+# What a phone verifies before it opens an invite link in the app, and where the link's page sends the rest.
+ANDROID_PACKAGE_NAME = env.str("ANDROID_PACKAGE_NAME", "pk.karwan.app")
+ANDROID_CERTIFICATE_FINGERPRINTS = env.list("ANDROID_CERTIFICATE_FINGERPRINTS", default=[])
+APPLE_APP_IDS = env.list("APPLE_APP_IDS", default=[])
+APP_STORE_URL = env.str("APP_STORE_URL", "")
+PLAY_STORE_URL = env.str("PLAY_STORE_URL", "")
 
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TIMEZONE = TIME_ZONE

@@ -13,7 +13,8 @@ from config.base_settings import INSTALLED_APPS, MIDDLEWARE, build_database_sett
 SECRET_KEY = "development-only"
 # A phone reaches the development server by whichever address this computer has on the network.
 ALLOWED_HOSTS = ["*"]
-PUBLIC_URL = env.str("PUBLIC_URL", f"http://localhost:{env.int('API_PORT', 8000)}")
+# While this is empty, an invite link uses the address by which the phone reached the server.
+PUBLIC_URL = env.str("PUBLIC_URL", "")
 DATABASES = {"default": build_database_settings(env.str("DATABASE_URL", "postgres:///karwan"))}
 
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]

@@ -21,7 +21,7 @@ class Group(BaseModel):
 
 
 class GroupMember(BaseModel):
-    """The leader is a joined member too."""
+    """An invitee has only `invited_phone`; everyone else has only `user`. The leader is a joined member."""
 
     group = models.ForeignKey(Group, models.CASCADE, related_name="members")
     # Repeats `group.tour` for the unique constraint.
@@ -38,4 +38,15 @@ class GroupMember(BaseModel):
                 condition=Q(status=GroupMemberStatus.JOINED),
                 name="one_group_per_tour",
             ),
+            models.UniqueConstraint(
+                fields=["group", "invited_phone"],
+                condition=Q(status=GroupMemberStatus.INVITED),
+                name="one_invitation_per_phone",
+            ),
         ]
+
+
+class FailedInviteLookup(BaseModel):
+    """A request for an invalid invite code, kept for the window of the rate limit."""
+
+    client_key = models.TextField(db_index=True)

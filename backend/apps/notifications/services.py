@@ -1,8 +1,10 @@
 from collections.abc import Iterable, Mapping
 from uuid import UUID
 
+from apps.accounts.models import User
 from apps.notifications.live_updates import publish_invalidation
 from apps.notifications.models import Notification, NotificationScreen, NotificationType
+from apps.notifications.selectors import select_notifications
 
 
 def notify_users(
@@ -54,9 +56,29 @@ def notify_each_user(
     publish_invalidation(user_ids=text_by_user_id)
 
 
-def delete_request_notifications(*, ref_ids: Iterable[UUID | str]) -> None:
-    """Remove the notifications that asked for an answer to the now resolved `ref_ids`."""
-    Notification.objects.filter(
+def delete_request_notifications(
+    *, ref_ids: Iterable[UUID | str], user_ids: Iterable[UUID] | None = None
+) -> None:
+    """Remove the notifications that asked `user_ids` (by default anyone) to answer the resolved `ref_ids`."""
+    notifications = Notification.objects.filter(
         ref_id__in=[str(ref_id) for ref_id in ref_ids],
         type__in=[NotificationType.REQUEST, NotificationType.INVITE],
-    ).delete()
+    )
+    if user_ids is not None:
+        notifications = notifications.filter(user_id__in=user_ids)
+    notifications.delete()
+
+
+def replace_notification_reference(*, previous_ref_id: str, ref_id: str) -> None:
+    notifications = Notification.objects.filter(ref_id=previous_ref_id)
+    publish_invalidation(user_ids=list(notifications.values_list("user_id", flat=True)))
+    notifications.update(ref_id=ref_id)
+
+
+def mark_notification_read(*, user: User, notification_id: UUID) -> None:
+    """Change nothing when `notification_id` was deleted or belongs to another user."""
+    select_notifications(user=user).filter(id=notification_id).update(read=True)
+
+
+def mark_all_notifications_read(*, user: User) -> None:
+    select_notifications(user=user).filter(read=False).update(read=True)
