@@ -1,0 +1,53 @@
+import { test as baseTest, expect, type Page, type Route } from '@playwright/test';
+
+import type { Session } from './api';
+import { appUrl } from './settings';
+
+export { expect };
+
+/** Playwright's `test`, which also fails on an uncaught error in the app. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const uncaughtErrors: string[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
+    await runTest(page);
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
+
+/** Returns `session` as redux-persist stores it: a JSON object whose values are JSON strings. */
+function serializeSession({ token, user }: Session): string {
+  return JSON.stringify({
+    token: JSON.stringify(token),
+    user: JSON.stringify(user),
+    _persist: JSON.stringify({ version: 1, rehydrated: true }),
+  });
+}
+
+/** Opens a fresh installation of the app at `path`, signed in unless `session` is null. */
+export async function openApp(page: Page, session: Session | null, path = '/'): Promise<void> {
+  // A file on the app's origin gives access to its storage while the app is not running.
+  await page.goto('/metadata.json');
+  await page.evaluate(
+    (storedSession) => {
+      localStorage.clear();
+      if (storedSession) localStorage.setItem('persist:session', storedSession);
+    },
+    session && serializeSession(session),
+  );
+  await page.goto(path);
+}
+
+function isAppFile(url: URL): boolean {
+  return url.origin === appUrl && !url.pathname.startsWith('/api/');
+}
+
+async function serveAppFile(route: Route): Promise<void> {
+  await route.fulfill({ response: await route.fetch() });
+}
+
+/** Quits the app and opens it at `path`. As on a phone, its own files load while offline. */
+export async function restartApp(page: Page, path = '/'): Promise<void> {
+  await page.route(isAppFile, serveAppFile);
+  await page.goto(path);
+}

@@ -1,0 +1,15 @@
+const { name, slug, version, scheme, orientation, userInterfaceStyle } =
+  require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  orientation,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single' },
+  experiments: { typedRoutes: false },
+  extra: { apiPort: process.env.API_PORT },
+};

@@ -1,0 +1,14 @@
+import { getAdapter } from 'axios';
+
+import { pushService } from '@/lib/push/PushService';
+
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { nativeFileSharing } from './nativeFileSharing';
+import type { Services } from './types';
+
+export const nativeServices: Omit<Services, 'apiUrl'> = {
+  httpAdapter: getAdapter('xhr'),
+  push: pushService,
+  fileSharing: nativeFileSharing,
+  DateTimePicker: NativeDateTimePicker,
+};

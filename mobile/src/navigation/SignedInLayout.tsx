@@ -1,0 +1,26 @@
+import { Stack } from 'expo-router';
+
+import { selectUser } from '@/lib/session/sessionSlice';
+import { CurrentUserContext } from '@/lib/session/useCurrentUser';
+import { useUserRefresh } from '@/lib/session/useUserRefresh';
+import { useAppSelector } from '@/lib/store/hooks';
+
+import { useStackOptions } from './useStackOptions';
+
+/** The signed-in screens, with everything that runs for as long as the session lasts. */
+function SignedInStack() {
+  useUserRefresh();
+
+  return <Stack screenOptions={useStackOptions()} />;
+}
+
+export function SignedInLayout() {
+  const user = useAppSelector(selectUser);
+  if (!user) return null;
+
+  return (
+    <CurrentUserContext value={user}>
+      <SignedInStack />
+    </CurrentUserContext>
+  );
+}
