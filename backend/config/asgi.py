@@ -1,4 +1,5 @@
 import os
+from typing import Any, cast
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
@@ -11,10 +12,13 @@ http_application = get_asgi_application()
 # The consumer imports models, which needs the app registry that `get_asgi_application` has loaded.
 from apps.notifications.consumers import LiveUpdateConsumer  # noqa: E402
 
+# Channels routes with Django's `path`, whose stubs accept HTTP views only.
+websocket_route: Any = path("ws", cast(Any, LiveUpdateConsumer.as_asgi()))
+
 application = ProtocolTypeRouter(
     {
         "http": http_application,
         # No origin check: the socket authenticates by a token in its first message, never by a cookie.
-        "websocket": URLRouter([path("ws", LiveUpdateConsumer.as_asgi())]),
+        "websocket": URLRouter([websocket_route]),
     }
 )

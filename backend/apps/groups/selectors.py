@@ -93,7 +93,8 @@ def build_group_details(*, group: Group) -> GroupDetails:
         select_active_members(group=group).select_related("user").order_by("joined_at", "created_at")
     )
     registrations = Registration.objects.filter(
-        tour_id=group.tour_id, user_id__in=[membership.user_id for membership in memberships]
+        tour_id=group.tour_id,
+        user_id__in=[membership.user_id for membership in memberships if membership.user_id],
     ).exclude(status=RegistrationStatus.CANCELLED)
     registration_by_user_id: dict[UUID | None, Registration] = {
         registration.user_id: registration for registration in registrations
