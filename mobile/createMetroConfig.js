@@ -6,7 +6,6 @@ const { withNativeWind } = require('nativewind/metro');
 function createMetroConfig(projectRoot) {
   return withNativeWind(getDefaultConfig(projectRoot), {
     input: path.join(__dirname, 'global.css'),
-    configPath: path.join(__dirname, 'tailwind.config.js'),
     disableTypeScriptGeneration: true,
     inlineRem: 16,
   });

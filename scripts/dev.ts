@@ -1,4 +1,6 @@
 /** Prepares the database, then runs the server and Expo until either stops or Ctrl+C is pressed. */
+import path from 'node:path';
+
 import concurrently from 'concurrently';
 
 import { apiPort, backendDirectory, mobileDirectory } from './environment';
@@ -10,8 +12,8 @@ const { result } = concurrently(
   [
     {
       name: 'app',
-      command: 'expo start dev',
-      cwd: mobileDirectory,
+      command: 'expo start',
+      cwd: path.join(mobileDirectory, 'dev'),
       env: { API_PORT: apiPort },
     },
     {

@@ -15,8 +15,8 @@ import { apiUrl } from './settings';
 const outputDirectory = path.join(artifactsDirectory, 'e2e-app');
 
 if (!process.env.E2E_SKIP_EXPORT) {
-  execSync(`npx expo export --platform web --output-dir "${outputDirectory}" ./dev/e2e`, {
-    cwd: mobileDirectory,
+  execSync(`npx expo export --platform web --output-dir "${outputDirectory}"`, {
+    cwd: path.join(mobileDirectory, 'dev/e2e'),
     env: { ...process.env, EXPO_OFFLINE: '1', FORCE_COLOR: undefined },
     stdio: 'inherit',
   });
