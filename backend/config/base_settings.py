@@ -39,6 +39,7 @@ ROOT_URLCONF = "config.urls"
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
+REDIS_TIMEOUT_SECONDS = 1
 
 USE_I18N = False
 USE_TZ = True
@@ -55,7 +56,14 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     database["OPTIONS"] = {
         **database.get("OPTIONS", {}),
         "options": "-c lock_timeout=5s",
-        "pool": {"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", 10), "timeout": 10},
+        "connect_timeout": 5,
+        "pool": {
+            "min_size": 1,
+            "max_size": env.int("DATABASE_POOL_SIZE", 10),
+            "timeout": 10,
+            # The default of 300 s lets the reconnection backoff outlast an outage by minutes.
+            "reconnect_timeout": 5,
+        },
     }
     return database
 
@@ -63,13 +71,13 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["apps.accounts.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["apps.common.parsers.BoundedJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "apps.common.schema.ErrorAwareSchema",
     "EXCEPTION_HANDLER": "apps.common.error_responses.handle_exception",
     "JSON_UNDERSCOREIZE": {"no_underscore_before_number": True},
     "COERCE_DECIMAL_TO_STRING": False,
-    "NUM_PROXIES": env.int("PROXY_COUNT", 0),
+    "NUM_PROXIES": 0,
     "UNAUTHENTICATED_USER": None,
 }
 

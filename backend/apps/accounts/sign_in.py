@@ -39,8 +39,8 @@ def request_code(*, phone: str) -> None:
     expires_at = timezone.now() + CODE_LIFETIME
     state.codes.create(code_hash=code_hash, expires_at=expires_at)
     try:
-        # `argsrepr` replaces the arguments in Celery's logs and events.
-        send_sign_in_code.apply_async((phone, code, expires_at), argsrepr="(redacted)")
+        # `argsrepr` replaces the arguments in Celery's logs and events. The type stubs omit the option.
+        send_sign_in_code.apply_async((phone, code, expires_at), argsrepr="()")  # type: ignore[call-arg]
     except BrokerError as error:
         logger.exception("Could not queue a sign-in code")
         raise UnavailableError(

@@ -7,7 +7,7 @@ from typing import Any
 
 from django.conf import settings
 from django.core.exceptions import RequestDataTooBig
-from django.db import OperationalError
+from django.db import InterfaceError, OperationalError
 from django.http import HttpRequest, JsonResponse
 from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from rest_framework import exceptions, serializers
@@ -84,7 +84,7 @@ def convert_exception(exception: Exception) -> ApplicationError | None:
         case RequestDataTooBig():
             limit_kilobytes = (settings.DATA_UPLOAD_MAX_MEMORY_SIZE or 0) // 1024
             return BodyTooLargeError("body_too_large", f"A request can be at most {limit_kilobytes} KB.")
-        case OperationalError():
+        case OperationalError() | InterfaceError():
             logger.error("Database operation failed", exc_info=exception)
             return UnavailableError("unavailable", "Karwan is busy. Please try again in a moment.")
     return None
@@ -96,10 +96,16 @@ def flatten_field_errors(detail: Any, path: tuple[str, ...] = ()) -> Iterator[tu
         for key, child in detail.items():
             yield from flatten_field_errors(child, path if key == "non_field_errors" else (*path, str(key)))
     elif detail and isinstance(detail[0], str):
-        yield ".".join(path), str(detail[0])
+        # A message can quote the input, and a lone surrogate in it cannot be encoded in the response.
+        yield ".".join(path), detail[0].encode(errors="replace").decode()
     else:
         for index, child in enumerate(detail):
             yield from flatten_field_errors(child, (*path, str(index)))
+
+
+def handle_malformed_request(request: HttpRequest, exception: Exception) -> JsonResponse:
+    message = "The request could not be read."
+    return JsonResponse({"code": "bad_request", "message": message, "fieldErrors": []}, status=400)
 
 
 def handle_unknown_route(request: HttpRequest, exception: Exception) -> JsonResponse:
