@@ -48,7 +48,9 @@ export class InMemoryApi {
   readonly adapter: AxiosAdapter = async (config) => {
     if (!this.isReachable) throw createUnreachableError();
     try {
-      const data = await this.handleRequest(parseRequest(config));
+      const result = await this.handleRequest(parseRequest(config));
+      // axios gives a response without a body as an empty string.
+      const data = result === undefined ? '' : result;
       return { data, status: 200, statusText: 'OK', headers: {}, config };
     } catch (error) {
       // The app would show a mistake in a handler as a failed request; this fails the test too.

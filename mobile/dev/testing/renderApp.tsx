@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import type { ReactElement } from 'react';
 
 import { AppProviders } from '@/AppProviders';
 import type { User } from '@/lib/api/generated';
@@ -26,6 +27,8 @@ interface RenderAppOptions {
   isOnline?: boolean;
   push?: FakePushService;
   services?: Partial<Services>;
+  /** Further routes by path, for testing a component that has no route of its own. */
+  routes?: Record<string, () => ReactElement | null>;
 }
 
 /** Advances the fake timers by `milliseconds`, and lets requests and renders finish. */
@@ -41,6 +44,7 @@ export async function renderApp({
   isOnline = true,
   push = new FakePushService(),
   services: serviceOverrides,
+  routes = {},
 }: RenderAppOptions = {}) {
   jest.useFakeTimers({ now: Date.now() });
   const api = new InMemoryApi({
@@ -63,14 +67,17 @@ export async function renderApp({
 
   async function renderRoutes(initialUrl: string): Promise<void> {
     const { store, persistor } = appStore;
-    renderRouter(routesDirectory, {
-      initialUrl,
-      wrapper: ({ children }) => (
-        <AppProviders services={services} store={store} persistor={persistor}>
-          {children}
-        </AppProviders>
-      ),
-    });
+    renderRouter(
+      { appDir: routesDirectory, overrides: routes },
+      {
+        initialUrl,
+        wrapper: ({ children }) => (
+          <AppProviders services={services} store={store} persistor={persistor}>
+            {children}
+          </AppProviders>
+        ),
+      },
+    );
     await advanceTime();
   }
 

@@ -3,6 +3,7 @@ export interface QueryResult<Data = unknown> {
   data?: Data;
   currentData?: Data;
   error?: unknown;
+  endpointName?: string;
   originalArgs?: unknown;
   fulfilledTimeStamp?: number;
   isFetching: boolean;

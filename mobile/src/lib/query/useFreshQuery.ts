@@ -1,15 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
+import { baseApi } from '@/lib/api/baseApi';
 import { selectRevision } from '@/lib/store/freshnessSlice';
-import { useAppSelector } from '@/lib/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 
 import type { QueryResult } from './types';
 
 interface RequestedState {
   revision: number;
-  /** Undefined until the cache has an entry for the query. */
-  argumentsKey: string | undefined;
+  /** Null while the cache has no entry for the query, which its own hook then fetches. */
+  cacheKey: string | null;
 }
 
 /**
@@ -18,10 +19,10 @@ interface RequestedState {
  * request that is already running, so several components can wrap the same query.
  */
 export function useFreshQuery<Query extends QueryResult>(query: Query): Query {
-  const { isFetching, isUninitialized, originalArgs, refetch } = query;
+  const { endpointName, isFetching, isUninitialized, originalArgs } = query;
+  const dispatch = useAppDispatch();
   const isActive = useIsFocused() && !isUninitialized;
   const revision = useAppSelector((state) => (isActive ? selectRevision(state) : null));
-  const argumentsKey = originalArgs === undefined ? undefined : JSON.stringify(originalArgs);
   const requested = useRef<RequestedState | null>(null);
 
   useEffect(() => {
@@ -34,11 +35,16 @@ export function useFreshQuery<Query extends QueryResult>(query: Query): Query {
     // A running request may predate the change, so the refetch waits for it instead of joining it.
     if (hasNewRevision && isFetching) return;
 
-    const hasNewArguments =
-      previous?.argumentsKey !== undefined && previous.argumentsKey !== argumentsKey;
-    requested.current = { revision, argumentsKey };
-    if (previous === null || hasNewRevision || hasNewArguments) void refetch();
-  }, [argumentsKey, isFetching, refetch, revision]);
+    const cacheKey = endpointName ? JSON.stringify([endpointName, originalArgs]) : null;
+    const hasNewArguments = Boolean(previous?.cacheKey) && previous?.cacheKey !== cacheKey;
+    requested.current = { revision, cacheKey };
+    if (cacheKey && (previous === null || hasNewRevision || hasNewArguments)) {
+      // Not `query.refetch`: in a child component, this effect runs before the query has subscribed.
+      dispatch(
+        baseApi.util.prefetch(endpointName as never, originalArgs as never, { force: true }),
+      );
+    }
+  }, [dispatch, endpointName, isFetching, originalArgs, revision]);
 
   return query;
 }
