@@ -67,6 +67,8 @@ export async function renderApp({
 
   async function renderRoutes(initialUrl: string): Promise<void> {
     const { store, persistor } = appStore;
+    // renderRouter resets the fake timers, which would drop the store's scheduled writes.
+    await advanceTime();
     renderRouter(
       { appDir: routesDirectory, overrides: routes },
       {
