@@ -2,6 +2,7 @@ import type { Services } from '@/lib/services/types';
 import { createAppStore } from '@/lib/store/createAppStore';
 
 import { FakePushService } from '../FakePushService';
+import { FakeSocket } from '../FakeSocket';
 import { TextDateTimePicker } from '../TextDateTimePicker';
 
 /** Returns stand-ins for every service other than those in `overrides`. */
@@ -10,6 +11,7 @@ export function createTestServices(
 ): Services {
   return {
     apiUrl: 'https://karwan.test',
+    createSocket: (url) => new FakeSocket(url),
     push: new FakePushService(),
     fileSharing: { shareFile: async () => undefined },
     DateTimePicker: TextDateTimePicker,

@@ -25,6 +25,7 @@ interface RenderAppOptions {
   user?: User | null;
   handlers?: Handlers;
   isOnline?: boolean;
+  /** The default has no token, so that no request saves one. */
   push?: FakePushService;
   services?: Partial<Services>;
   /** Further routes by path, for testing a component that has no route of its own. */
@@ -42,7 +43,7 @@ export async function renderApp({
   user = buildUser(),
   handlers,
   isOnline = true,
-  push = new FakePushService(),
+  push = new FakePushService(null),
   services: serviceOverrides,
   routes = {},
 }: RenderAppOptions = {}) {

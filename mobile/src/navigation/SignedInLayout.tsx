@@ -1,5 +1,8 @@
 import { Stack } from 'expo-router';
 
+import { useDeferredInvite } from '@/features/groups/invite/useDeferredInvite';
+import { useLiveUpdates } from '@/lib/live/useLiveUpdates';
+import { usePush } from '@/lib/push/usePush';
 import { selectUser } from '@/lib/session/sessionSlice';
 import { CurrentUserContext } from '@/lib/session/useCurrentUser';
 import { useUserRefresh } from '@/lib/session/useUserRefresh';
@@ -10,6 +13,9 @@ import { useStackOptions } from './useStackOptions';
 /** The signed-in screens, with everything that runs for as long as the session lasts. */
 function SignedInStack() {
   useUserRefresh();
+  useLiveUpdates();
+  usePush();
+  useDeferredInvite();
 
   return <Stack screenOptions={useStackOptions()} />;
 }

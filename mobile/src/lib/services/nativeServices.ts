@@ -8,6 +8,7 @@ import type { Services } from './types';
 
 export const nativeServices: Omit<Services, 'apiUrl'> = {
   httpAdapter: getAdapter('xhr'),
+  createSocket: (url) => new WebSocket(url),
   push: pushService,
   fileSharing: nativeFileSharing,
   DateTimePicker: NativeDateTimePicker,

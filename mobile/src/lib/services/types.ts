@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { LiveSocket } from '@/lib/live/types';
 import type { PushService } from '@/lib/push/PushService';
 
 export interface SharedFile {
@@ -29,6 +30,7 @@ export interface Services {
   /** The server's origin, with no path. */
   apiUrl: string;
   httpAdapter: AxiosAdapter;
+  createSocket: (url: string) => LiveSocket;
   push: PushService;
   fileSharing: FileSharingService;
   /** Opens when mounted. Unmount it in `onConfirm` and `onDismiss`. */

@@ -1,5 +1,10 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
+import {
+  deferredInviteSlice,
+  storedDeferredInviteSchema,
+} from '@/features/groups/invite/deferredInviteSlice';
+import { pushSlice, storedPushSchema } from '@/lib/push/pushSlice';
 import { sessionSlice, storedSessionSchema } from '@/lib/session/sessionSlice';
 
 import { createApiCacheReducer } from './apiCache';
@@ -11,11 +16,16 @@ import { preferencesSlice, storedPreferencesSchema } from './preferencesSlice';
 export function createRootReducer() {
   return combineReducers({
     api: createApiCacheReducer(),
+    deferredInvite: persistSlice(
+      { key: 'deferredInvite', version: 1, schema: storedDeferredInviteSchema },
+      deferredInviteSlice.reducer,
+    ),
     freshness: freshnessSlice.reducer,
     preferences: persistSlice(
       { key: 'preferences', version: 1, schema: storedPreferencesSchema },
       preferencesSlice.reducer,
     ),
+    push: persistSlice({ key: 'push', version: 1, schema: storedPushSchema }, pushSlice.reducer),
     session: persistSlice(
       { key: 'session', version: 1, schema: storedSessionSchema },
       sessionSlice.reducer,

@@ -1,0 +1,1 @@
+export { normalizeSystemPath as redirectSystemPath } from '@/features/groups/invite/normalizeSystemPath';

@@ -1,0 +1,67 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import {
+  Badge,
+  Button,
+  ScreenHeading,
+  Skeleton,
+  SkeletonCard,
+  SkeletonHeading,
+  SkeletonRows,
+} from '@/components';
+import { isRefusal } from '@/lib/api/errors';
+import { useGetGroupQuery, type Group } from '@/lib/api/generated';
+import { QueryScreen } from '@/lib/query/QueryScreen';
+import { useCurrentUser } from '@/lib/session/useCurrentUser';
+
+import { GroupMenu } from './GroupMenu';
+import { MembersPanel } from './members/MembersPanel';
+import { getNextRegistrationStep } from './membership';
+import { NoGroupState } from './NoGroupState';
+
+const SKELETON = (
+  <Skeleton>
+    <SkeletonHeading />
+    <SkeletonRows rowCount={3} />
+    <SkeletonCard />
+  </Skeleton>
+);
+
+function GroupContent({ group }: { group: Group }) {
+  return (
+    <>
+      <ScreenHeading
+        title="Your group"
+        trailing={<Badge tone="accent" label={`${group.members.length} of ${group.capacity}`} />}
+      />
+      <MembersPanel group={group} />
+    </>
+  );
+}
+
+export function GroupScreen() {
+  const { tourId } = useLocalSearchParams<{ tourId: string }>();
+  const user = useCurrentUser();
+  const groupQuery = useGetGroupQuery({ tourId });
+  const currentGroup = isRefusal(groupQuery.error) ? undefined : groupQuery.currentData;
+
+  function renderFooter(group: Group) {
+    const step = group.tour.status === 'open' && getNextRegistrationStep(group, user.id);
+    return step && <Button label={step.label} onPress={() => router.dismissTo(step.href)} />;
+  }
+
+  return (
+    <QueryScreen
+      query={groupQuery}
+      title={currentGroup?.tour.title ?? 'Group'}
+      headerRight={currentGroup && <GroupMenu group={currentGroup} />}
+      skeleton={SKELETON}
+      renderError={({ code }) =>
+        code === 'group_not_found' ? <NoGroupState tourId={tourId} /> : undefined
+      }
+      renderFooter={renderFooter}
+    >
+      {(group) => <GroupContent group={group} />}
+    </QueryScreen>
+  );
+}
