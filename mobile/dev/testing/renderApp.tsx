@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { act, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { ReactElement } from 'react';
 
 import { AppProviders } from '@/AppProviders';
@@ -30,6 +30,20 @@ interface RenderAppOptions {
   services?: Partial<Services>;
   /** Further routes by path, for testing a component that has no route of its own. */
   routes?: Record<string, () => ReactElement | null>;
+}
+
+/**
+ * Adds the app's route files to `routes`, each loaded on first use. The router's own `overrides`
+ * option rejects a directory that contains `+native-intent`.
+ */
+function addRouteFiles<Routes extends object>(routes: Routes): Routes {
+  const routeFiles = getMockContext(routesDirectory);
+  for (const fileName of routeFiles.keys()) {
+    const routeName = fileName.replace(/^\.\/|\.tsx?$/g, '');
+    if (routeName in routes) continue;
+    Object.defineProperty(routes, routeName, { enumerable: true, get: () => routeFiles(fileName) });
+  }
+  return routes;
 }
 
 /** Advances the fake timers by `milliseconds`, and lets requests and renders finish. */
@@ -70,17 +84,14 @@ export async function renderApp({
     const { store, persistor } = appStore;
     // renderRouter resets the fake timers, which would drop the store's scheduled writes.
     await advanceTime();
-    renderRouter(
-      { appDir: routesDirectory, overrides: routes },
-      {
-        initialUrl,
-        wrapper: ({ children }) => (
-          <AppProviders services={services} store={store} persistor={persistor}>
-            {children}
-          </AppProviders>
-        ),
-      },
-    );
+    renderRouter(addRouteFiles({ ...routes }), {
+      initialUrl,
+      wrapper: ({ children }) => (
+        <AppProviders services={services} store={store} persistor={persistor}>
+          {children}
+        </AppProviders>
+      ),
+    });
     await advanceTime();
   }
 
