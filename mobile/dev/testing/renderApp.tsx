@@ -28,7 +28,7 @@ interface RenderAppOptions {
   /** The default has no token, so that no request saves one. */
   push?: FakePushService;
   services?: Partial<Services>;
-  /** Further routes by path, for testing a component that has no route of its own. */
+  /** Replaces the real routes, for testing a component that has no route of its own. */
   routes?: Record<string, () => ReactElement | null>;
 }
 
@@ -59,7 +59,7 @@ export async function renderApp({
   isOnline = true,
   push = new FakePushService(null),
   services: serviceOverrides,
-  routes = {},
+  routes,
 }: RenderAppOptions = {}) {
   jest.useFakeTimers({ now: Date.now() });
   const api = new InMemoryApi({
