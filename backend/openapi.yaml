@@ -91,6 +91,373 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /car-seats/{requestId}/accept:
+    post:
+      operationId: acceptCarSeat
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - car-seats
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CarSeat'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /car-seats/{requestId}/cancel:
+    post:
+      operationId: cancelCarSeat
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - car-seats
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CarSeat'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /car-seats/{requestId}/decline:
+    post:
+      operationId: declineCarSeat
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - car-seats
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CarSeat'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /cars/{carId}:
+    patch:
+      operationId: updateCar
+      parameters:
+      - in: path
+        name: carId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cars
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCarInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Car'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /cars/{carId}/cancel:
+    post:
+      operationId: cancelCar
+      parameters:
+      - in: path
+        name: carId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cars
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /cars/{carId}/seats:
+    post:
+      operationId: createCarSeat
+      parameters:
+      - in: path
+        name: carId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cars
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OfferInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CarSeat'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /flight-members/{requestId}/accept:
+    post:
+      operationId: acceptFlightMember
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - flight-members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FlightMember'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /flight-members/{requestId}/cancel:
+    post:
+      operationId: cancelFlightMember
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - flight-members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FlightMember'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /flight-members/{requestId}/decline:
+    post:
+      operationId: declineFlightMember
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - flight-members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FlightMember'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /flights/{flightId}/members:
+    post:
+      operationId: createFlightMember
+      parameters:
+      - in: path
+        name: flightId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - flights
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OfferInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FlightMember'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /home:
+    get:
+      operationId: getHome
+      tags:
+      - home
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Home'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /invitations/{invitationId}/decline:
     post:
       operationId: declineInvitation
@@ -200,6 +567,7 @@ paths:
   /me:
     get:
       operationId: getMe
+      description: Adds deletion, which reaches into every app, to the profile route.
       tags:
       - me
       security:
@@ -225,6 +593,7 @@ paths:
                 $ref: '#/components/schemas/ApiError'
     patch:
       operationId: updateMe
+      description: Adds deletion, which reaches into every app, to the profile route.
       tags:
       - me
       requestBody:
@@ -240,6 +609,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteMe
+      description: Adds deletion, which reaches into every app, to the profile route.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/tours:
+    get:
+      operationId: getMyTours
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MyTours'
           description: ''
         4XX:
           description: The request was refused.
@@ -337,6 +754,416 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /room-shares/{requestId}/accept:
+    post:
+      operationId: acceptRoomShare
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - room-shares
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RoomShare'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /room-shares/{requestId}/cancel:
+    post:
+      operationId: cancelRoomShare
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - room-shares
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RoomShare'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /room-shares/{requestId}/decline:
+    post:
+      operationId: declineRoomShare
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - room-shares
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RoomShare'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours:
+    get:
+      operationId: listTours
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 20
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 100000
+          minimum: 0
+          default: 0
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TourPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}:
+    get:
+      operationId: getTour
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TourDetails'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/cars:
+    get:
+      operationId: getCarpoolBoard
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 20
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 100000
+          minimum: 0
+          default: 0
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+        description: Part of a golfer's name.
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CarpoolBoard'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createCar
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CarInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Car'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/cars/quote:
+    get:
+      operationId: getCarQuote
+      parameters:
+      - in: query
+        name: seatsTotal
+        schema:
+          type: integer
+          maximum: 6
+          minimum: 1
+        description: Passenger seats, without the driver's.
+        required: true
+      - in: query
+        name: totalCost
+        schema:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+        required: true
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CarQuote'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/flights:
+    get:
+      operationId: getFlightBoard
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 20
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 100000
+          minimum: 0
+          default: 0
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+        description: Part of a golfer's name.
+      - in: query
+        name: stopId
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FlightBoard'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createFlight
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FlightInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Flight'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /tours/{tourId}/group:
     get:
       operationId: getGroup
@@ -390,6 +1217,109 @@ paths:
               schema:
                 $ref: '#/components/schemas/Group'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/group/assign-car:
+    post:
+      operationId: assignGroupCar
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CarAssignmentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/group/assign-flights:
+    post:
+      operationId: assignGroupFlights
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupFlightResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/group/assign-room:
+    post:
+      operationId: assignGroupRoom
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RoomAssignmentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -542,6 +1472,375 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/group/travel:
+    get:
+      operationId: getGroupTravel
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupTravel'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/invoice:
+    get:
+      operationId: getInvoice
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/registration:
+    get:
+      operationId: getRegistration
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Registration'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: startRegistration
+      description: Records the acceptance of the notes. An existing registration keeps
+        its choices.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotesAcceptanceRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Registration'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: updateRegistration
+      description: 'Refusals: 409 `registration_closed`, `arrangement_conflict`; 400
+        `stop_not_found`.'
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRegistrationChangeRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Registration'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/registration/cancel:
+    post:
+      operationId: cancelRegistration
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Registration'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/registration/submit:
+    post:
+      operationId: submitRegistration
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Registration'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/room-shares:
+    get:
+      operationId: getRoomBoard
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 20
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 100000
+          minimum: 0
+          default: 0
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+        description: Part of a golfer's name.
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RoomBoard'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createRoomShare
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RoomShareInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RoomShare'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tours/{tourId}/summary:
+    get:
+      operationId: getSummary
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tours
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Summary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
 components:
   schemas:
     ApiError:
@@ -576,6 +1875,234 @@ components:
       required:
       - id
       - message
+    AssignableCar:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        driver:
+          $ref: '#/components/schemas/Golfer'
+        departureCity:
+          type: string
+        totalCost:
+          type: integer
+        freeSeatCount:
+          type: integer
+        shareAmount:
+          type: integer
+        nextShareAmount:
+          type: integer
+          description: Each share with one more passenger.
+        passengers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Golfer'
+      required:
+      - departureCity
+      - driver
+      - freeSeatCount
+      - id
+      - nextShareAmount
+      - passengers
+      - shareAmount
+      - totalCost
+    BillEffect:
+      type: object
+      description: The viewer's transport or room line before and after an action.
+      properties:
+        currentAmount:
+          type: integer
+        newAmount:
+          type: integer
+      required:
+      - currentAmount
+      - newAmount
+    CaddyCategory:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        caddyName:
+          type: string
+        feePerRound:
+          type: integer
+      required:
+      - caddyName
+      - feePerRound
+      - id
+      - name
+    Car:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        driverId:
+          type: string
+          format: uuid
+        seatsTotal:
+          type: integer
+        totalCost:
+          type: integer
+        departureCity:
+          type: string
+        note:
+          type: string
+      required:
+      - departureCity
+      - driverId
+      - id
+      - note
+      - seatsTotal
+      - totalCost
+    CarAssignmentRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        carId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null takes the golfer out of their seat.
+      required:
+      - carId
+      - userId
+    CarInputRequest:
+      type: object
+      properties:
+        seatsTotal:
+          type: integer
+          maximum: 6
+          minimum: 1
+          description: Passenger seats, without the driver's.
+        totalCost:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+        departureCity:
+          type: string
+          minLength: 1
+          maxLength: 100
+        note:
+          type: string
+          maxLength: 5000
+      required:
+      - departureCity
+      - seatsTotal
+      - totalCost
+    CarOccupant:
+      type: object
+      properties:
+        golfer:
+          $ref: '#/components/schemas/Golfer'
+        phone:
+          type: string
+          nullable: true
+          description: Null where the viewer may not see it.
+        isMe:
+          type: boolean
+        seatId:
+          type: string
+          format: uuid
+        isDriver:
+          type: boolean
+      required:
+      - golfer
+      - isDriver
+      - isMe
+      - phone
+      - seatId
+    CarQuote:
+      type: object
+      properties:
+        billEffect:
+          $ref: '#/components/schemas/BillEffect'
+        fullCarShareAmount:
+          type: integer
+      required:
+      - billEffect
+      - fullCarShareAmount
+    CarSeat:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        carId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/RequestStatus'
+      required:
+      - carId
+      - id
+      - status
+      - userId
+    CarpoolBoard:
+      type: object
+      properties:
+        tour:
+          $ref: '#/components/schemas/TourHeading'
+        incoming:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingRequest'
+        outgoing:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingRequest'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchOption'
+          description: Best first. Empty once registration is closed.
+        nextOffset:
+          type: integer
+          nullable: true
+        departureCity:
+          type: string
+        myCar:
+          allOf:
+          - $ref: '#/components/schemas/MyCar'
+          nullable: true
+      required:
+      - departureCity
+      - incoming
+      - myCar
+      - nextOffset
+      - outgoing
+      - results
+      - tour
+    Companion:
+      type: object
+      properties:
+        golfer:
+          $ref: '#/components/schemas/Golfer'
+        phone:
+          type: string
+          nullable: true
+          description: Null where the viewer may not see it.
+        isMe:
+          type: boolean
+      required:
+      - golfer
+      - isMe
+      - phone
+    Equipment:
+      enum:
+      - none
+      - trolley
+      - cart
+      type: string
     FieldError:
       type: object
       properties:
@@ -587,6 +2114,115 @@ components:
       required:
       - field
       - message
+    Flight:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        stopId:
+          type: string
+          format: uuid
+        creatorId:
+          type: string
+          format: uuid
+      required:
+      - creatorId
+      - id
+      - stopId
+    FlightBoard:
+      type: object
+      properties:
+        tour:
+          $ref: '#/components/schemas/TourHeading'
+        incoming:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingRequest'
+        outgoing:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingRequest'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchOption'
+          description: Best first. Empty once registration is closed.
+        nextOffset:
+          type: integer
+          nullable: true
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/StopFlight'
+        stopId:
+          type: string
+          format: uuid
+          description: The stop of `results`. The other fields cover every stop.
+      required:
+      - incoming
+      - nextOffset
+      - outgoing
+      - results
+      - stopId
+      - stops
+      - tour
+    FlightInputRequest:
+      type: object
+      properties:
+        stopId:
+          type: string
+          format: uuid
+      required:
+      - stopId
+    FlightMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        flightId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/RequestStatus'
+      required:
+      - flightId
+      - id
+      - status
+      - userId
+    Flightmate:
+      type: object
+      properties:
+        golfer:
+          $ref: '#/components/schemas/Golfer'
+        phone:
+          type: string
+          nullable: true
+          description: Null where the viewer may not see it.
+        isMe:
+          type: boolean
+        memberId:
+          type: string
+          format: uuid
+        holes:
+          type: integer
+        isCreator:
+          type: boolean
+        isRemovable:
+          type: boolean
+          description: Whether the viewer may cancel `memberId`.
+      required:
+      - golfer
+      - holes
+      - isCreator
+      - isMe
+      - isRemovable
+      - memberId
+      - phone
     Gender:
       enum:
       - female
@@ -646,6 +2282,17 @@ components:
       - leaderId
       - members
       - tour
+    GroupFlightResult:
+      type: object
+      properties:
+        keptGolfers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Golfer'
+          description: Members who stay in a flight with someone outside the group
+            at one stop or more.
+      required:
+      - keptGolfers
     GroupMember:
       type: object
       properties:
@@ -685,6 +2332,73 @@ components:
       - joined
       - removed
       type: string
+    GroupTravel:
+      type: object
+      properties:
+        tour:
+          $ref: '#/components/schemas/TourHeading'
+        singleRoomFee:
+          type: integer
+        sharedRoomFee:
+          type: integer
+        isLeader:
+          type: boolean
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberTravel'
+        cars:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssignableCar'
+          description: The cars that members drive.
+      required:
+      - cars
+      - isLeader
+      - members
+      - sharedRoomFee
+      - singleRoomFee
+      - tour
+    Holes:
+      enum:
+      - 9
+      - 18
+      type: integer
+    Home:
+      type: object
+      properties:
+        user:
+          $ref: '#/components/schemas/User'
+        tours:
+          type: array
+          items:
+            $ref: '#/components/schemas/TourCard'
+          description: Upcoming and running tours, earliest first.
+        invitations:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingInvitation'
+        suggestions:
+          type: array
+          items:
+            $ref: '#/components/schemas/TourSuggestions'
+        pendingRequests:
+          type: array
+          items:
+            $ref: '#/components/schemas/RequestReference'
+          description: One per request that awaits an answer.
+        pendingRequestCount:
+          type: integer
+        unreadNotificationCount:
+          type: integer
+      required:
+      - invitations
+      - pendingRequestCount
+      - pendingRequests
+      - suggestions
+      - tours
+      - unreadNotificationCount
+      - user
     Invite:
       type: object
       description: A group as anyone with its code sees it.
@@ -726,6 +2440,352 @@ components:
       - removed
       - inOtherGroup
       type: string
+    Invoice:
+      type: object
+      description: An estimate in whole PKR at the tour's current fees.
+      properties:
+        tourTitle:
+          type: string
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceLine'
+          description: Empty once the registration or tour is cancelled.
+        totalAmount:
+          type: integer
+        organiserAmount:
+          type: integer
+          description: The part of the total that goes to the organiser.
+        carpoolAmount:
+          type: integer
+        carpoolDriverName:
+          type: string
+          nullable: true
+          description: Who receives `carpoolAmount`. Null for the driver.
+        isPayable:
+          type: boolean
+          description: False for a draft, a waitlisted or a cancelled golfer.
+        paidAmount:
+          type: integer
+        balanceAmount:
+          type: integer
+          description: Due to the organiser. Negative when a refund is due.
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoicePayment'
+        paymentInstructions:
+          type: string
+      required:
+      - balanceAmount
+      - carpoolAmount
+      - carpoolDriverName
+      - isPayable
+      - lines
+      - organiserAmount
+      - paidAmount
+      - paymentInstructions
+      - payments
+      - totalAmount
+      - tourTitle
+    InvoiceItem:
+      type: object
+      properties:
+        name:
+          type: string
+        amount:
+          type: integer
+      required:
+      - amount
+      - name
+    InvoiceLine:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/InvoiceLineKind'
+        title:
+          type: string
+        amount:
+          type: integer
+        note:
+          type: string
+        stopId:
+          type: string
+          format: uuid
+          nullable: true
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceItem'
+      required:
+      - amount
+      - items
+      - kind
+      - note
+      - stopId
+      - title
+    InvoiceLineKind:
+      enum:
+      - stop
+      - room
+      - transport
+      type: string
+    InvoicePayment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/PaymentKind'
+        amount:
+          type: integer
+        date:
+          type: string
+          format: date
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        reference:
+          type: string
+        voidedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - amount
+      - date
+      - id
+      - kind
+      - method
+      - reference
+      - voidedAt
+    MatchOption:
+      type: object
+      description: A car or flight that the viewer can ask to join, or a golfer whom
+        they can invite or ask.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/OptionKind'
+        golfer:
+          allOf:
+          - $ref: '#/components/schemas/Golfer'
+          description: The driver, the flight's creator, or the golfer on offer.
+        reason:
+          type: string
+        carId:
+          type: string
+          format: uuid
+          nullable: true
+        flightId:
+          type: string
+          format: uuid
+          nullable: true
+        stop:
+          allOf:
+          - $ref: '#/components/schemas/StopHeading'
+          nullable: true
+        openSpotCount:
+          type: integer
+          nullable: true
+        note:
+          type: string
+        players:
+          type: array
+          items:
+            $ref: '#/components/schemas/Player'
+        billEffect:
+          allOf:
+          - $ref: '#/components/schemas/BillEffect'
+          nullable: true
+          description: Null for flights, which cost nothing.
+      required:
+      - billEffect
+      - carId
+      - flightId
+      - golfer
+      - id
+      - kind
+      - note
+      - openSpotCount
+      - players
+      - reason
+      - stop
+    MatchType:
+      enum:
+      - carpool
+      - flights
+      - rooms
+      type: string
+    MemberTravel:
+      type: object
+      properties:
+        golfer:
+          $ref: '#/components/schemas/Golfer'
+        isMe:
+          type: boolean
+        isRegistered:
+          type: boolean
+          description: Only a member with a place can be assigned.
+        carId:
+          type: string
+          format: uuid
+          nullable: true
+        hasOutsideCar:
+          type: boolean
+        roomMate:
+          allOf:
+          - $ref: '#/components/schemas/Golfer'
+          nullable: true
+        hasOutsideRoom:
+          type: boolean
+        assignableRoomMateIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Any other pair of members has to ask and accept.
+      required:
+      - assignableRoomMateIds
+      - carId
+      - golfer
+      - hasOutsideCar
+      - hasOutsideRoom
+      - isMe
+      - isRegistered
+      - roomMate
+    MyCar:
+      type: object
+      properties:
+        car:
+          $ref: '#/components/schemas/Car'
+        seatId:
+          type: string
+          format: uuid
+          description: Cancelling it leaves the car, or for the driver cancels the
+            car.
+        isDriver:
+          type: boolean
+        shareAmount:
+          type: integer
+        freeSeatCount:
+          type: integer
+        occupants:
+          type: array
+          items:
+            $ref: '#/components/schemas/CarOccupant'
+          description: The driver first.
+        cancellationEffect:
+          $ref: '#/components/schemas/BillEffect'
+        removalEffect:
+          allOf:
+          - $ref: '#/components/schemas/BillEffect'
+          nullable: true
+          description: For a driver who cancels a passenger's seat.
+      required:
+      - cancellationEffect
+      - car
+      - freeSeatCount
+      - isDriver
+      - occupants
+      - removalEffect
+      - seatId
+      - shareAmount
+    MyFlight:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        stopId:
+          type: string
+          format: uuid
+        teeTime:
+          type: string
+          format: time
+          nullable: true
+        memberId:
+          type: string
+          format: uuid
+          description: Cancelling it leaves the flight.
+        isCreator:
+          type: boolean
+        openSpotCount:
+          type: integer
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/Flightmate'
+      required:
+      - id
+      - isCreator
+      - memberId
+      - members
+      - openSpotCount
+      - stopId
+      - teeTime
+    MyGroup:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        leader:
+          $ref: '#/components/schemas/Golfer'
+        isLeader:
+          type: boolean
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/Companion'
+          description: The joined members.
+      required:
+      - id
+      - isLeader
+      - leader
+      - members
+    MyRoom:
+      type: object
+      properties:
+        roomShareId:
+          type: string
+          format: uuid
+        roomMate:
+          $ref: '#/components/schemas/Companion'
+        cancellationEffect:
+          $ref: '#/components/schemas/BillEffect'
+      required:
+      - cancellationEffect
+      - roomMate
+      - roomShareId
+    MyTours:
+      type: object
+      properties:
+        drafts:
+          type: array
+          items:
+            $ref: '#/components/schemas/TourCard'
+        upcoming:
+          type: array
+          items:
+            $ref: '#/components/schemas/TourCard'
+        past:
+          type: array
+          items:
+            $ref: '#/components/schemas/TourCard'
+      required:
+      - drafts
+      - past
+      - upcoming
+    NotesAcceptanceRequest:
+      type: object
+      properties:
+        notesAccepted:
+          type: boolean
+      required:
+      - notesAccepted
     Notification:
       type: object
       properties:
@@ -802,6 +2862,40 @@ components:
       - announcement
       - reminder
       type: string
+    OfferInputRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+          description: The golfer to invite. Without it, the caller asks.
+    OptionKind:
+      enum:
+      - car
+      - seatSeeker
+      - flight
+      - flightSeeker
+      - roomMate
+      type: string
+    PatchedCarInputRequest:
+      type: object
+      properties:
+        seatsTotal:
+          type: integer
+          maximum: 6
+          minimum: 1
+          description: Passenger seats, without the driver's.
+        totalCost:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+        departureCity:
+          type: string
+          minLength: 1
+          maxLength: 100
+        note:
+          type: string
+          maxLength: 5000
     PatchedProfileInputRequest:
       type: object
       properties:
@@ -839,6 +2933,174 @@ components:
         pushToken:
           type: string
           maxLength: 512
+    PatchedRegistrationChangeRequest:
+      type: object
+      description: Only the fields that are present change, also within a stop choice.
+      properties:
+        currentStep:
+          type: integer
+          maximum: 5
+          minimum: 1
+        departureCity:
+          type: string
+          maxLength: 100
+        transportMode:
+          $ref: '#/components/schemas/TransportMode'
+        roomType:
+          $ref: '#/components/schemas/RoomType'
+        stopChoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/StopChoiceChangeRequest'
+          maxItems: 30
+        confirmedCancellationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The `conflicts` of a 409 `arrangement_conflict` that the golfer
+            agreed to cancel.
+          maxItems: 10
+    PaymentKind:
+      enum:
+      - payment
+      - refund
+      type: string
+    PaymentMethod:
+      enum:
+      - bank
+      - cash
+      - jazzCash
+      - easypaisa
+      type: string
+    PendingInvitation:
+      type: object
+      description: An invitation by phone as its invitee sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        tour:
+          $ref: '#/components/schemas/TourHeading'
+        leaderName:
+          type: string
+      required:
+      - code
+      - id
+      - leaderName
+      - tour
+    PendingRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        matchType:
+          $ref: '#/components/schemas/MatchType'
+        golfer:
+          allOf:
+          - $ref: '#/components/schemas/Golfer'
+          description: The other party.
+        description:
+          type: string
+        stop:
+          allOf:
+          - $ref: '#/components/schemas/StopHeading'
+          nullable: true
+        note:
+          type: string
+        players:
+          type: array
+          items:
+            $ref: '#/components/schemas/Player'
+        billEffect:
+          allOf:
+          - $ref: '#/components/schemas/BillEffect'
+          nullable: true
+          description: The effect of acceptance.
+      required:
+      - billEffect
+      - description
+      - golfer
+      - id
+      - matchType
+      - note
+      - players
+      - stop
+    Player:
+      type: object
+      properties:
+        golfer:
+          $ref: '#/components/schemas/Golfer'
+        holes:
+          type: integer
+      required:
+      - golfer
+      - holes
+    Registration:
+      type: object
+      description: A registration with its running estimate.
+      properties:
+        id:
+          type: string
+          format: uuid
+        tourId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        groupId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          $ref: '#/components/schemas/RegistrationStatus'
+        waitlistPosition:
+          type: integer
+          nullable: true
+        currentStep:
+          type: integer
+        departureCity:
+          type: string
+        transportMode:
+          allOf:
+          - $ref: '#/components/schemas/TransportMode'
+          nullable: true
+        roomType:
+          allOf:
+          - $ref: '#/components/schemas/RoomType'
+          nullable: true
+        stopChoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/StopChoice'
+        notesAcceptedAt:
+          type: string
+          format: date-time
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+        invoice:
+          $ref: '#/components/schemas/Invoice'
+      required:
+      - currentStep
+      - departureCity
+      - groupId
+      - id
+      - invoice
+      - notesAcceptedAt
+      - roomType
+      - status
+      - stopChoices
+      - tourId
+      - transportMode
+      - updatedAt
+      - userId
+      - waitlistPosition
     RegistrationProgress:
       type: object
       properties:
@@ -848,6 +3110,23 @@ components:
           type: integer
       required:
       - currentStep
+      - status
+    RegistrationState:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/RegistrationStatus'
+        currentStep:
+          type: integer
+        notesAcceptedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null until a golfer whom an organiser registered has read the
+            notes.
+      required:
+      - currentStep
+      - notesAcceptedAt
       - status
     RegistrationStatus:
       enum:
@@ -865,10 +3144,106 @@ components:
           maxLength: 40
       required:
       - phone
+    RequestReference:
+      type: object
+      properties:
+        tourId:
+          type: string
+          format: uuid
+        matchType:
+          $ref: '#/components/schemas/MatchType'
+      required:
+      - matchType
+      - tourId
+    RequestStatus:
+      enum:
+      - requested
+      - accepted
+      - declined
+      - cancelled
+      type: string
     Role:
       enum:
       - golfer
       - organiser
+      type: string
+    RoomAssignmentRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        partnerId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null ends the golfer's share.
+      required:
+      - partnerId
+      - userId
+    RoomBoard:
+      type: object
+      properties:
+        tour:
+          $ref: '#/components/schemas/TourHeading'
+        incoming:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingRequest'
+        outgoing:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingRequest'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchOption'
+          description: Best first. Empty once registration is closed.
+        nextOffset:
+          type: integer
+          nullable: true
+        myRoom:
+          allOf:
+          - $ref: '#/components/schemas/MyRoom'
+          nullable: true
+      required:
+      - incoming
+      - myRoom
+      - nextOffset
+      - outgoing
+      - results
+      - tour
+    RoomShare:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        requesterId:
+          type: string
+          format: uuid
+        partnerId:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/RequestStatus'
+      required:
+      - id
+      - partnerId
+      - requesterId
+      - status
+    RoomShareInputRequest:
+      type: object
+      properties:
+        partnerId:
+          type: string
+          format: uuid
+      required:
+      - partnerId
+    RoomType:
+      enum:
+      - single
+      - shared
       type: string
     SentCode:
       type: object
@@ -891,6 +3266,356 @@ components:
       required:
       - token
       - user
+    Stop:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        order:
+          type: integer
+        courseName:
+          type: string
+        city:
+          type: string
+        date:
+          type: string
+          format: date
+        fee9:
+          type: integer
+        fee18:
+          type: integer
+        cartFee:
+          type: integer
+        lunchIncluded:
+          type: boolean
+        lunchNote:
+          type: string
+        hotelName:
+          type: string
+      required:
+      - cartFee
+      - city
+      - courseName
+      - date
+      - fee18
+      - fee9
+      - hotelName
+      - id
+      - lunchIncluded
+      - lunchNote
+      - order
+    StopChoice:
+      type: object
+      properties:
+        stopId:
+          type: string
+          format: uuid
+        holes:
+          $ref: '#/components/schemas/Holes'
+        caddyCategoryId:
+          type: string
+          format: uuid
+          nullable: true
+        equipment:
+          $ref: '#/components/schemas/Equipment'
+        instructions:
+          type: string
+      required:
+      - caddyCategoryId
+      - equipment
+      - holes
+      - instructions
+      - stopId
+    StopChoiceChangeRequest:
+      type: object
+      properties:
+        stopId:
+          type: string
+          format: uuid
+        holes:
+          $ref: '#/components/schemas/Holes'
+        caddyCategoryId:
+          type: string
+          format: uuid
+          nullable: true
+        equipment:
+          $ref: '#/components/schemas/Equipment'
+        instructions:
+          type: string
+          maxLength: 300
+      required:
+      - stopId
+    StopFlight:
+      type: object
+      properties:
+        stop:
+          $ref: '#/components/schemas/StopHeading'
+        holes:
+          type: integer
+        myFlight:
+          allOf:
+          - $ref: '#/components/schemas/MyFlight'
+          nullable: true
+      required:
+      - holes
+      - myFlight
+      - stop
+    StopHeading:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        courseName:
+          type: string
+        date:
+          type: string
+          format: date
+      required:
+      - courseName
+      - date
+      - id
+    Summary:
+      type: object
+      properties:
+        tour:
+          $ref: '#/components/schemas/Tour'
+        registration:
+          allOf:
+          - $ref: '#/components/schemas/Registration'
+          description: The golfer's newest, which may be cancelled.
+        group:
+          allOf:
+          - $ref: '#/components/schemas/MyGroup'
+          nullable: true
+        car:
+          allOf:
+          - $ref: '#/components/schemas/MyCar'
+          nullable: true
+        room:
+          allOf:
+          - $ref: '#/components/schemas/MyRoom'
+          nullable: true
+        flights:
+          type: array
+          items:
+            $ref: '#/components/schemas/MyFlight'
+        announcements:
+          type: array
+          items:
+            $ref: '#/components/schemas/SummaryAnnouncement'
+          description: Newest first.
+      required:
+      - announcements
+      - car
+      - flights
+      - group
+      - registration
+      - room
+      - tour
+    SummaryAnnouncement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - text
+    Tour:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        registrationClosesAt:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/TourStatus'
+        description:
+          type: string
+        importantNotes:
+          type: string
+        contactPhone:
+          type: string
+        capacity:
+          type: integer
+          nullable: true
+        singleRoomFee:
+          type: integer
+        sharedRoomFee:
+          type: integer
+        accommodationNote:
+          type: string
+        organiserTransportFee:
+          type: integer
+        transportNote:
+          type: string
+        paymentInstructions:
+          type: string
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/Stop'
+        caddyCategories:
+          type: array
+          items:
+            $ref: '#/components/schemas/CaddyCategory'
+      required:
+      - accommodationNote
+      - caddyCategories
+      - capacity
+      - contactPhone
+      - description
+      - endDate
+      - id
+      - importantNotes
+      - organiserTransportFee
+      - paymentInstructions
+      - registrationClosesAt
+      - sharedRoomFee
+      - singleRoomFee
+      - startDate
+      - status
+      - stops
+      - title
+      - transportNote
+    TourCard:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        registrationClosesAt:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/TourStatus'
+        cities:
+          type: array
+          items:
+            type: string
+        placesLeft:
+          type: integer
+          nullable: true
+        registration:
+          allOf:
+          - $ref: '#/components/schemas/RegistrationState'
+          nullable: true
+      required:
+      - cities
+      - endDate
+      - id
+      - placesLeft
+      - registration
+      - registrationClosesAt
+      - startDate
+      - status
+      - title
+    TourDetails:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        registrationClosesAt:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/TourStatus'
+        description:
+          type: string
+        importantNotes:
+          type: string
+        contactPhone:
+          type: string
+        capacity:
+          type: integer
+          nullable: true
+        singleRoomFee:
+          type: integer
+        sharedRoomFee:
+          type: integer
+        accommodationNote:
+          type: string
+        organiserTransportFee:
+          type: integer
+        transportNote:
+          type: string
+        paymentInstructions:
+          type: string
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/Stop'
+        caddyCategories:
+          type: array
+          items:
+            $ref: '#/components/schemas/CaddyCategory'
+        placesLeft:
+          type: integer
+          nullable: true
+        startingAmount:
+          type: integer
+          description: The lowest total that a golfer can reach.
+        registration:
+          allOf:
+          - $ref: '#/components/schemas/RegistrationState'
+          nullable: true
+      required:
+      - accommodationNote
+      - caddyCategories
+      - capacity
+      - contactPhone
+      - description
+      - endDate
+      - id
+      - importantNotes
+      - organiserTransportFee
+      - paymentInstructions
+      - placesLeft
+      - registration
+      - registrationClosesAt
+      - sharedRoomFee
+      - singleRoomFee
+      - startDate
+      - startingAmount
+      - status
+      - stops
+      - title
+      - transportNote
     TourHeading:
       type: object
       properties:
@@ -917,6 +3642,19 @@ components:
       - startDate
       - status
       - title
+    TourPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TourCard'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
     TourStatus:
       enum:
       - draft
@@ -924,6 +3662,28 @@ components:
       - closed
       - completed
       - cancelled
+      type: string
+    TourSuggestions:
+      type: object
+      properties:
+        tourId:
+          type: string
+          format: uuid
+        tourTitle:
+          type: string
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchOption'
+      required:
+      - options
+      - tourId
+      - tourTitle
+    TransportMode:
+      enum:
+      - ownCar
+      - needSeat
+      - organiser
       type: string
     User:
       type: object

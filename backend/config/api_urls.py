@@ -6,4 +6,6 @@ urlpatterns = [
     path("", include("apps.accounts.urls")),
     path("", include("apps.notifications.urls")),
     path("", include("apps.groups.urls")),
+    path("", include("apps.invoices.urls")),
+    path("", include("apps.workflows.urls")),
 ]

@@ -67,6 +67,9 @@ class Tour(BaseModel):
         """Whether the tour is published, and neither completed nor cancelled."""
         return self.status in (TourStatus.OPEN, TourStatus.CLOSED)
 
+    def calculate_places_left(self, *, participant_count: int) -> int | None:
+        return None if self.capacity is None else max(0, self.capacity - participant_count)
+
 
 class Stop(BaseModel):
     tour = models.ForeignKey(Tour, models.CASCADE, related_name="stops")
@@ -93,3 +96,8 @@ class CaddyCategory(BaseModel):
 
     class Meta:
         ordering = ["order"]
+
+    @property
+    def caddy_name(self) -> str:
+        """The caddy as golfers say it: `A class caddy` for the category `A class`."""
+        return self.name if "cadd" in self.name.lower() else f"{self.name} caddy"

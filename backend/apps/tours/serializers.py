@@ -20,6 +20,7 @@ class StopSerializer(serializers.Serializer):
 class CaddyCategorySerializer(serializers.Serializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
+    caddy_name = serializers.CharField()
     fee_per_round = serializers.IntegerField()
 
 

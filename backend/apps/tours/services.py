@@ -28,3 +28,9 @@ def require_active_tour(*, tour: Tour) -> None:
         raise ConflictError("tour_cancelled", "This tour was cancelled.")
     if tour.status == TourStatus.COMPLETED:
         raise ConflictError("tour_completed", "This tour is over, so it can no longer be changed.")
+
+
+def lock_open_tour(*, tour_id: UUID, by_organiser: bool = False) -> Tour:
+    tour = lock_tour(tour_id=tour_id)
+    require_open_registration(tour=tour, by_organiser=by_organiser)
+    return tour

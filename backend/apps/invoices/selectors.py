@@ -1,0 +1,58 @@
+from collections import defaultdict
+from collections.abc import Iterable, Mapping, Sequence
+from uuid import UUID
+
+from apps.carpools.selectors import load_carpools
+from apps.invoices.calculation import Invoice, calculate_invoice
+from apps.payments.models import Payment
+from apps.registrations.models import Registration, RegistrationStatus, StopChoice
+from apps.registrations.selectors import load_stop_choices
+from apps.rooms.selectors import load_room_occupants
+from apps.tours.models import Tour
+
+
+def load_payments(*, tour_id: UUID, user_ids: Iterable[UUID]) -> defaultdict[UUID, list[Payment]]:
+    payments_by_user_id = defaultdict(list)
+    for payment in Payment.objects.filter(tour_id=tour_id, user_id__in=user_ids):
+        payments_by_user_id[payment.user_id].append(payment)
+    return payments_by_user_id
+
+
+def build_invoices(
+    *,
+    tour: Tour,
+    registrations: Sequence[Registration],
+    choices_by_registration_id: Mapping[UUID, Sequence[StopChoice]] | None = None,
+) -> dict[UUID, Invoice]:
+    """Return the invoices by registration id, in a constant number of queries.
+
+    A caller that already has the result of `load_stop_choices` passes it as `choices_by_registration_id`.
+    """
+    if choices_by_registration_id is None:
+        registration_ids = [registration.id for registration in registrations]
+        choices_by_registration_id = load_stop_choices(registration_ids=registration_ids)
+    participant_ids = [
+        registration.user_id
+        for registration in registrations
+        if registration.status == RegistrationStatus.SUBMITTED
+    ]
+    carpools = load_carpools(tour_id=tour.id, user_ids=participant_ids)
+    room_occupants = load_room_occupants(tour_id=tour.id, user_ids=participant_ids)
+    payments = load_payments(
+        tour_id=tour.id, user_ids=[registration.user_id for registration in registrations]
+    )
+    return {
+        registration.id: calculate_invoice(
+            tour=tour,
+            registration=registration,
+            choices=choices_by_registration_id[registration.id],
+            carpool=carpools.get(registration.user_id),
+            room_occupant=room_occupants.get(registration.user_id),
+            payments=payments[registration.user_id],
+        )
+        for registration in registrations
+    }
+
+
+def build_invoice(*, registration: Registration) -> Invoice:
+    return build_invoices(tour=registration.tour, registrations=[registration])[registration.id]

@@ -1,0 +1,80 @@
+from collections import defaultdict
+from collections.abc import Iterable
+from uuid import UUID
+
+from django.db.models import QuerySet
+
+from apps.common.errors import ConflictError, NotFoundError
+from apps.registrations.models import Registration, RegistrationStatus, StopChoice
+from apps.tours.models import Tour
+
+
+def select_active_registrations() -> QuerySet[Registration]:
+    """Return the registrations that are not cancelled. A golfer has at most one in a tour."""
+    return Registration.objects.exclude(status=RegistrationStatus.CANCELLED)
+
+
+def select_participants() -> QuerySet[Registration]:
+    """Return the registrations that hold a place, and therefore take part in matches."""
+    return Registration.objects.filter(status=RegistrationStatus.SUBMITTED)
+
+
+def get_registration(
+    *, tour_id: UUID, user_id: UUID, include_cancelled: bool = False, for_update: bool = False
+) -> Registration:
+    """Return the golfer's newest registration, with its tour and user. `for_update` waits for an autosave."""
+    registrations = Registration.objects.all() if include_cancelled else select_active_registrations()
+    if for_update:
+        registrations = registrations.select_for_update(of=["self"], no_key=True)
+    registration = (
+        registrations.filter(tour_id=tour_id, user_id=user_id)
+        .select_related("tour", "user")
+        .order_by("-created_at")
+        .first()
+    )
+    if registration is None:
+        raise NotFoundError("registration_not_found", "There is no registration for this tour.")
+    return registration
+
+
+def get_participant(*, tour_id: UUID, user_id: UUID) -> Registration:
+    """Return the golfer's submitted registration, with its tour and user."""
+    try:
+        return select_participants().select_related("tour", "user").get(tour_id=tour_id, user_id=user_id)
+    except Registration.DoesNotExist:
+        raise ConflictError(
+            "not_registered", "Only golfers with a confirmed place on this tour can do this."
+        ) from None
+
+
+def select_stop_choices() -> QuerySet[StopChoice]:
+    return StopChoice.objects.select_related("stop", "caddy_category").order_by("stop__order")
+
+
+def load_stop_choices(*, registration_ids: Iterable[UUID]) -> defaultdict[UUID, list[StopChoice]]:
+    """Return the choices of each registration in the order of the stops."""
+    choices_by_registration_id = defaultdict(list)
+    for choice in select_stop_choices().filter(registration_id__in=registration_ids):
+        choices_by_registration_id[choice.registration_id].append(choice)
+    return choices_by_registration_id
+
+
+def count_places_left(*, tour: Tour) -> int | None:
+    """Return None for a tour without a capacity."""
+    if tour.capacity is None:
+        return None
+    return tour.calculate_places_left(participant_count=select_participants().filter(tour=tour).count())
+
+
+def select_waitlist(*, tour_id: UUID) -> QuerySet[Registration]:
+    return Registration.objects.filter(tour_id=tour_id, status=RegistrationStatus.WAITLISTED).order_by(
+        "submitted_at"
+    )
+
+
+def get_waitlist_position(*, registration: Registration) -> int | None:
+    """Return the 1-based position, or None unless `registration` is waitlisted."""
+    if registration.status != RegistrationStatus.WAITLISTED:
+        return None
+    waitlist = select_waitlist(tour_id=registration.tour_id)
+    return waitlist.filter(submitted_at__lte=registration.submitted_at).count()

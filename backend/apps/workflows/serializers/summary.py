@@ -1,0 +1,26 @@
+from rest_framework import serializers
+
+from apps.tours.serializers import TourSerializer
+from apps.workflows.serializers.companions import (
+    MyCarSerializer,
+    MyFlightSerializer,
+    MyGroupSerializer,
+    MyRoomSerializer,
+)
+from apps.workflows.serializers.registrations import RegistrationSerializer
+
+
+class SummaryAnnouncementSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    text = serializers.CharField()
+    created_at = serializers.DateTimeField()
+
+
+class SummarySerializer(serializers.Serializer):
+    tour = TourSerializer()
+    registration = RegistrationSerializer(help_text="The golfer's newest, which may be cancelled.")
+    group = MyGroupSerializer(allow_null=True)
+    car = MyCarSerializer(allow_null=True)
+    room = MyRoomSerializer(allow_null=True)
+    flights = MyFlightSerializer(many=True)
+    announcements = SummaryAnnouncementSerializer(many=True, help_text="Newest first.")
