@@ -754,6 +754,556 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /organiser/registrations/{registrationId}:
+    get:
+      operationId: getOrganiserRegistration
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: registrationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganiserRegistration'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours:
+    get:
+      operationId: listOrganiserTours
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 10000
+          minimum: 1
+          default: 1
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganiserTourPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createTour
+      description: The base of every route under `/organiser`.
+      tags:
+      - organiser
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TourInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganiserTour'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}:
+    get:
+      operationId: getOrganiserTour
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganiserTour'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: updateTour
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTourEditInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganiserTour'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteDraftTour
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/cancel:
+    post:
+      operationId: cancelTour
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganiserTour'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/close:
+    post:
+      operationId: closeTour
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganiserTour'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/duplicate:
+    post:
+      operationId: duplicateTour
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TourCopyInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganiserTour'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/impact:
+    post:
+      operationId: previewTourEdit
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TourEditInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TourEditImpact'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/publish:
+    post:
+      operationId: publishTour
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganiserTour'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/registrations:
+    get:
+      operationId: listOrganiserRegistrations
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: query
+        name: filter
+        schema:
+          enum:
+          - submitted
+          - draft
+          - waitlisted
+          - cancelled
+          - needsSeat
+          - needsRoomMate
+          - needsFlight
+          - unpaid
+          type: string
+          minLength: 1
+        description: The default is all that are not cancelled.
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 10000
+          minimum: 1
+          default: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+        description: Words of a name, or part of a phone.
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RegistrationPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/registrations.csv:
+    get:
+      operationId: exportOrganiserCsv
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/registrations.xlsx:
+    get:
+      operationId: exportOrganiserXlsx
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/reopen:
+    post:
+      operationId: reopenTour
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganiserTour'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /room-shares/{requestId}/accept:
     post:
       operationId: acceptRoomShare
@@ -1935,6 +2485,23 @@ components:
       - feePerRound
       - id
       - name
+    CaddyCategoryInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        feePerRound:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+      required:
+      - feePerRound
+      - name
     Car:
       type: object
       properties:
@@ -2877,6 +3444,228 @@ components:
       - flightSeeker
       - roomMate
       type: string
+    OrganiserRegistration:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/RegistrationStatus'
+        currentStep:
+          type: integer
+        departureCity:
+          type: string
+        transportMode:
+          allOf:
+          - $ref: '#/components/schemas/TransportMode'
+          nullable: true
+        roomType:
+          allOf:
+          - $ref: '#/components/schemas/RoomType'
+          nullable: true
+        waitlistPosition:
+          type: integer
+          nullable: true
+        tour:
+          $ref: '#/components/schemas/TourHeading'
+        user:
+          $ref: '#/components/schemas/User'
+        submittedAt:
+          type: string
+          format: date-time
+          nullable: true
+        notesAcceptedAt:
+          type: string
+          format: date-time
+          nullable: true
+        stopChoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/RosterChoice'
+        invoice:
+          $ref: '#/components/schemas/Invoice'
+        group:
+          allOf:
+          - $ref: '#/components/schemas/RosterGroup'
+          nullable: true
+        car:
+          allOf:
+          - $ref: '#/components/schemas/RosterCar'
+          nullable: true
+        roomMate:
+          allOf:
+          - $ref: '#/components/schemas/Golfer'
+          nullable: true
+        flights:
+          type: array
+          items:
+            $ref: '#/components/schemas/RosterFlight'
+      required:
+      - car
+      - currentStep
+      - departureCity
+      - flights
+      - group
+      - id
+      - invoice
+      - notesAcceptedAt
+      - roomMate
+      - roomType
+      - status
+      - stopChoices
+      - submittedAt
+      - tour
+      - transportMode
+      - user
+      - waitlistPosition
+    OrganiserTour:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        registrationClosesAt:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/TourStatus'
+        description:
+          type: string
+        importantNotes:
+          type: string
+        contactPhone:
+          type: string
+        capacity:
+          type: integer
+          nullable: true
+        singleRoomFee:
+          type: integer
+        sharedRoomFee:
+          type: integer
+        accommodationNote:
+          type: string
+        organiserTransportFee:
+          type: integer
+        transportNote:
+          type: string
+        paymentInstructions:
+          type: string
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/Stop'
+        caddyCategories:
+          type: array
+          items:
+            $ref: '#/components/schemas/CaddyCategory'
+        submittedCount:
+          type: integer
+        waitlistedCount:
+          type: integer
+        draftCount:
+          type: integer
+        version:
+          type: integer
+        placesLeft:
+          type: integer
+          nullable: true
+          readOnly: true
+        startingAmount:
+          type: integer
+          readOnly: true
+      required:
+      - accommodationNote
+      - caddyCategories
+      - capacity
+      - contactPhone
+      - description
+      - draftCount
+      - endDate
+      - id
+      - importantNotes
+      - organiserTransportFee
+      - paymentInstructions
+      - placesLeft
+      - registrationClosesAt
+      - sharedRoomFee
+      - singleRoomFee
+      - startDate
+      - startingAmount
+      - status
+      - stops
+      - submittedCount
+      - title
+      - transportNote
+      - version
+      - waitlistedCount
+    OrganiserTourCard:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        registrationClosesAt:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/TourStatus'
+        submittedCount:
+          type: integer
+        waitlistedCount:
+          type: integer
+        draftCount:
+          type: integer
+        capacity:
+          type: integer
+          nullable: true
+        cities:
+          type: array
+          items:
+            type: string
+          readOnly: true
+      required:
+      - capacity
+      - cities
+      - draftCount
+      - endDate
+      - id
+      - registrationClosesAt
+      - startDate
+      - status
+      - submittedCount
+      - title
+      - waitlistedCount
+    OrganiserTourPage:
+      type: object
+      properties:
+        nextPage:
+          type: integer
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrganiserTourCard'
+      required:
+      - nextPage
+      - results
     PatchedCarInputRequest:
       type: object
       properties:
@@ -2961,6 +3750,72 @@ components:
           description: The `conflicts` of a 409 `arrangement_conflict` that the golfer
             agreed to cancel.
           maxItems: 10
+    PatchedTourEditInputRequest:
+      type: object
+      properties:
+        description:
+          type: string
+          maxLength: 5000
+        importantNotes:
+          type: string
+          maxLength: 5000
+        contactPhone:
+          type: string
+          maxLength: 40
+        capacity:
+          type: integer
+          maximum: 10000
+          minimum: 1
+          nullable: true
+        singleRoomFee:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+        sharedRoomFee:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+        accommodationNote:
+          type: string
+          maxLength: 5000
+        organiserTransportFee:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+        transportNote:
+          type: string
+          maxLength: 5000
+        paymentInstructions:
+          type: string
+          maxLength: 5000
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/StopInputRequest'
+          description: The whole list, in order. A stop that is left out is removed.
+          maxItems: 30
+        caddyCategories:
+          type: array
+          items:
+            $ref: '#/components/schemas/CaddyCategoryInputRequest'
+          description: The whole list, in order. A category that is left out is removed.
+          maxItems: 10
+        version:
+          type: integer
+          description: 'Required: the version of the tour that was edited.'
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        registrationClosesAt:
+          type: string
+          format: date-time
     PaymentKind:
       enum:
       - payment
@@ -3101,6 +3956,42 @@ components:
       - updatedAt
       - userId
       - waitlistPosition
+    RegistrationCounts:
+      type: object
+      properties:
+        submitted:
+          type: integer
+        draft:
+          type: integer
+        waitlisted:
+          type: integer
+        cancelled:
+          type: integer
+      required:
+      - cancelled
+      - draft
+      - submitted
+      - waitlisted
+    RegistrationPage:
+      type: object
+      properties:
+        nextPage:
+          type: integer
+          nullable: true
+          description: Null on the last page.
+        tour:
+          $ref: '#/components/schemas/TourHeading'
+        counts:
+          $ref: '#/components/schemas/RegistrationCounts'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RegistrationRow'
+      required:
+      - counts
+      - nextPage
+      - results
+      - tour
     RegistrationProgress:
       type: object
       properties:
@@ -3111,6 +4002,49 @@ components:
       required:
       - currentStep
       - status
+    RegistrationRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/RegistrationStatus'
+        currentStep:
+          type: integer
+        departureCity:
+          type: string
+        transportMode:
+          allOf:
+          - $ref: '#/components/schemas/TransportMode'
+          nullable: true
+        roomType:
+          allOf:
+          - $ref: '#/components/schemas/RoomType'
+          nullable: true
+        waitlistPosition:
+          type: integer
+          nullable: true
+        user:
+          $ref: '#/components/schemas/Golfer'
+        phone:
+          type: string
+        totalAmount:
+          type: integer
+        balanceAmount:
+          type: integer
+      required:
+      - balanceAmount
+      - currentStep
+      - departureCity
+      - id
+      - phone
+      - roomType
+      - status
+      - totalAmount
+      - transportMode
+      - user
+      - waitlistPosition
     RegistrationState:
       type: object
       properties:
@@ -3245,6 +4179,97 @@ components:
       - single
       - shared
       type: string
+    RosterCar:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        driver:
+          $ref: '#/components/schemas/Golfer'
+        seats:
+          type: array
+          items:
+            $ref: '#/components/schemas/RosterMember'
+          description: The accepted seats, the driver's included.
+      required:
+      - driver
+      - id
+      - seats
+    RosterChoice:
+      type: object
+      properties:
+        stopId:
+          type: string
+          format: uuid
+        holes:
+          $ref: '#/components/schemas/Holes'
+        caddyCategoryId:
+          type: string
+          format: uuid
+          nullable: true
+        equipment:
+          $ref: '#/components/schemas/Equipment'
+        instructions:
+          type: string
+        courseName:
+          type: string
+        date:
+          type: string
+          format: date
+        caddyName:
+          type: string
+          nullable: true
+      required:
+      - caddyCategoryId
+      - caddyName
+      - courseName
+      - date
+      - equipment
+      - holes
+      - instructions
+      - stopId
+    RosterFlight:
+      type: object
+      properties:
+        stopId:
+          type: string
+          format: uuid
+        teeTime:
+          type: string
+          format: time
+          nullable: true
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/RosterMember'
+      required:
+      - members
+      - stopId
+      - teeTime
+    RosterGroup:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        leader:
+          $ref: '#/components/schemas/Golfer'
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/Golfer'
+      required:
+      - id
+      - leader
+      - members
+    RosterMember:
+      type: object
+      properties:
+        user:
+          $ref: '#/components/schemas/Golfer'
+      required:
+      - user
     SentCode:
       type: object
       properties:
@@ -3376,6 +4401,50 @@ components:
       - courseName
       - date
       - id
+    StopInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: An existing stop, or a client-made id for a new one.
+        courseName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        city:
+          type: string
+          minLength: 1
+          maxLength: 100
+        date:
+          type: string
+          format: date
+        fee9:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+        fee18:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+        cartFee:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+        lunchIncluded:
+          type: boolean
+        lunchNote:
+          type: string
+          maxLength: 5000
+        hotelName:
+          type: string
+          maxLength: 100
+      required:
+      - city
+      - courseName
+      - date
+      - fee18
+      - fee9
     Summary:
       type: object
       properties:
@@ -3536,6 +4605,18 @@ components:
       - startDate
       - status
       - title
+    TourCopyInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Client-made, so that a retry creates one copy.
+        startDate:
+          type: string
+          format: date
+      required:
+      - startDate
     TourDetails:
       type: object
       properties:
@@ -3616,6 +4697,94 @@ components:
       - stops
       - title
       - transportNote
+    TourEditImpact:
+      type: object
+      properties:
+        affectedGolferCount:
+          type: integer
+          description: Each of these golfers is notified.
+        changedTotalCount:
+          type: integer
+        promotedGolferCount:
+          type: integer
+          description: Golfers who move up from the waitlist.
+        scheduleChanges:
+          type: array
+          items:
+            type: string
+      required:
+      - affectedGolferCount
+      - changedTotalCount
+      - promotedGolferCount
+      - scheduleChanges
+    TourEditInputRequest:
+      type: object
+      properties:
+        description:
+          type: string
+          maxLength: 5000
+        importantNotes:
+          type: string
+          maxLength: 5000
+        contactPhone:
+          type: string
+          maxLength: 40
+        capacity:
+          type: integer
+          maximum: 10000
+          minimum: 1
+          nullable: true
+        singleRoomFee:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+        sharedRoomFee:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+        accommodationNote:
+          type: string
+          maxLength: 5000
+        organiserTransportFee:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+        transportNote:
+          type: string
+          maxLength: 5000
+        paymentInstructions:
+          type: string
+          maxLength: 5000
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/StopInputRequest'
+          description: The whole list, in order. A stop that is left out is removed.
+          maxItems: 30
+        caddyCategories:
+          type: array
+          items:
+            $ref: '#/components/schemas/CaddyCategoryInputRequest'
+          description: The whole list, in order. A category that is left out is removed.
+          maxItems: 10
+        version:
+          type: integer
+          description: 'Required: the version of the tour that was edited.'
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        registrationClosesAt:
+          type: string
+          format: date-time
+      required:
+      - version
     TourHeading:
       type: object
       properties:
@@ -3641,6 +4810,78 @@ components:
       - registrationClosesAt
       - startDate
       - status
+      - title
+    TourInputRequest:
+      type: object
+      properties:
+        description:
+          type: string
+          maxLength: 5000
+        importantNotes:
+          type: string
+          maxLength: 5000
+        contactPhone:
+          type: string
+          maxLength: 40
+        capacity:
+          type: integer
+          maximum: 10000
+          minimum: 1
+          nullable: true
+        singleRoomFee:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+        sharedRoomFee:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+        accommodationNote:
+          type: string
+          maxLength: 5000
+        organiserTransportFee:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+        transportNote:
+          type: string
+          maxLength: 5000
+        paymentInstructions:
+          type: string
+          maxLength: 5000
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/StopInputRequest'
+          description: The whole list, in order. A stop that is left out is removed.
+          maxItems: 30
+        caddyCategories:
+          type: array
+          items:
+            $ref: '#/components/schemas/CaddyCategoryInputRequest'
+          description: The whole list, in order. A category that is left out is removed.
+          maxItems: 10
+        id:
+          type: string
+          format: uuid
+          description: Client-made, so that a retry creates one tour.
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        registrationClosesAt:
+          type: string
+          format: date-time
+      required:
+      - endDate
+      - registrationClosesAt
+      - startDate
       - title
     TourPage:
       type: object

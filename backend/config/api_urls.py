@@ -8,4 +8,5 @@ urlpatterns = [
     path("", include("apps.groups.urls")),
     path("", include("apps.invoices.urls")),
     path("", include("apps.workflows.urls")),
+    path("organiser/", include("apps.organiser.urls")),
 ]

@@ -105,6 +105,7 @@ SPECTACULAR_SETTINGS = {
         "OptionKind": "apps.workflows.selectors.ranking.OptionKind",
         "PaymentKind": "apps.payments.models.PaymentKind",
         "PaymentMethod": "apps.payments.models.PaymentMethod",
+        "RegistrationFilter": "apps.organiser.selectors.registration_filters.RegistrationFilter",
         "RegistrationStatus": "apps.registrations.models.RegistrationStatus",
         "RequestStatus": "apps.common.match_requests.RequestStatus",
         "Role": "apps.accounts.models.Role",
