@@ -2,12 +2,13 @@ from django.urls import path
 
 from config.urls import handler404, handler500
 from config.urls import urlpatterns as production_urlpatterns
-from dev.views import ExpireDeadlineView, TestSessionView
+from dev.views import ExpireDeadlineView, SampleGolfersView, TestSessionView
 
 __all__ = ["handler404", "handler500", "urlpatterns"]
 
 urlpatterns = [
     *production_urlpatterns,
     path("dev/sessions", TestSessionView.as_view()),
+    path("dev/tours/<uuid:tour_id>/golfers", SampleGolfersView.as_view()),
     path("dev/tours/<uuid:tour_id>/expire-deadline", ExpireDeadlineView.as_view()),
 ]

@@ -17,6 +17,7 @@ from apps.accounts.sessions import create_session_token
 from apps.common.fields import HandicapField, NameField, PhoneField
 from apps.common.views import parse_input
 from apps.tours.models import Tour
+from dev.seed.golfers import register_golfers
 
 
 class IsLoopbackClient(BasePermission):
@@ -54,3 +55,14 @@ class ExpireDeadlineView(LoopbackView):
     def post(self, request: Request, tour_id: UUID) -> Response:
         Tour.objects.filter(id=tour_id).update(registration_closes_at=timezone.now() - timedelta(minutes=1))
         return Response(status=204)
+
+
+class SampleGolfersInputSerializer(serializers.Serializer):
+    golfer_count = serializers.IntegerField(min_value=1, max_value=1_000)
+
+
+class SampleGolfersView(LoopbackView):
+    def post(self, request: Request, tour_id: UUID) -> Response:
+        golfer_count = parse_input(SampleGolfersInputSerializer, request.data)["golfer_count"]
+        registrations = register_golfers(tour=Tour.objects.get(id=tour_id), golfer_count=golfer_count)
+        return Response(UserSerializer([registration.user for registration in registrations], many=True).data)
