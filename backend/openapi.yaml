@@ -956,6 +956,78 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/assign-car:
+    post:
+      operationId: assignGolferCar
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CarAssignmentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/assign-room:
+    post:
+      operationId: assignGolferRoom
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RoomAssignmentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /organiser/tours/{tourId}/cancel:
     post:
       operationId: cancelTour
@@ -1051,6 +1123,372 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/OrganiserTour'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/golfers:
+    post:
+      operationId: addGolfer
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GolferInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Registration'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/golfers/{userId}/cars:
+    get:
+      operationId: listGolferCars
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 20
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 100000
+          minimum: 0
+          default: 0
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+        description: Part of a golfer's name.
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OptionPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/golfers/{userId}/registration:
+    get:
+      operationId: getGolferRegistration
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GolferRegistration'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: updateGolferRegistration
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRegistrationChangeRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Registration'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/golfers/{userId}/registration/cancel:
+    post:
+      operationId: cancelGolferRegistration
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Registration'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/golfers/{userId}/registration/promote:
+    post:
+      operationId: promoteGolferRegistration
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Registration'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/golfers/{userId}/registration/submit:
+    post:
+      operationId: submitGolferRegistration
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Registration'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/golfers/{userId}/room-mates:
+    get:
+      operationId: listGolferRoomMates
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 20
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 100000
+          minimum: 0
+          default: 0
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+        description: Part of a golfer's name.
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OptionPage'
           description: ''
         4XX:
           description: The request was refused.
@@ -2818,6 +3256,37 @@ components:
       - handicap
       - id
       - name
+    GolferInputRequest:
+      type: object
+      properties:
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 40
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        gender:
+          $ref: '#/components/schemas/Gender'
+      required:
+      - gender
+      - name
+      - phone
+    GolferRegistration:
+      type: object
+      description: Everything that the wizard needs when an organiser fills it in.
+      properties:
+        golfer:
+          $ref: '#/components/schemas/Golfer'
+        tour:
+          $ref: '#/components/schemas/Tour'
+        registration:
+          $ref: '#/components/schemas/Registration'
+      required:
+      - golfer
+      - registration
+      - tour
     Group:
       type: object
       description: A group as its joined members see it.
@@ -3444,6 +3913,19 @@ components:
       - flightSeeker
       - roomMate
       type: string
+    OptionPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchOption'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
     OrganiserRegistration:
       type: object
       properties:

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 
@@ -14,3 +15,7 @@ class Page:
     def get_next_offset(self, *, row_count: int) -> int | None:
         """`row_count` is the number of rows that `window` selected."""
         return self.offset + self.limit if row_count > self.limit else None
+
+    def build_result(self, rows: Sequence[object]) -> dict[str, object]:
+        """Return the response body for the `rows` that `window` selected."""
+        return {"results": rows[: self.limit], "next_offset": self.get_next_offset(row_count=len(rows))}

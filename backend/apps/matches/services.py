@@ -27,7 +27,7 @@ def withdraw_requests(
     screen: NotificationScreen,
     tour_id: UUID,
 ) -> None:
-    """Cancel pending `requests` of one model on account of `golfer_ids`, and send the other parties `text`."""
+    """Cancel pending `requests` of one model on account of `golfer_ids`, and tell the other parties."""
     requests = list(requests)
     if not requests:
         return

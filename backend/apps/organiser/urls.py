@@ -1,8 +1,17 @@
 """The routes under `/organiser`."""
 
-from django.urls import path
+from django.urls import include, path
 
-from apps.organiser.views import exports, registrations, tours
+from apps.organiser.views import exports, golfers, registrations, tours
+
+golfer_urlpatterns = [
+    path("registration", golfers.GolferRegistrationView.as_view()),
+    path("registration/submit", golfers.SubmitGolferRegistrationView.as_view()),
+    path("registration/cancel", golfers.CancelGolferRegistrationView.as_view()),
+    path("registration/promote", golfers.PromoteGolferRegistrationView.as_view()),
+    path("cars", golfers.GolferCarListView.as_view()),
+    path("room-mates", golfers.GolferRoomMateListView.as_view()),
+]
 
 urlpatterns = [
     path("tours", tours.TourListView.as_view()),
@@ -13,6 +22,10 @@ urlpatterns = [
     path("tours/<uuid:tour_id>/close", tours.TourCloseView.as_view()),
     path("tours/<uuid:tour_id>/reopen", tours.TourReopenView.as_view()),
     path("tours/<uuid:tour_id>/cancel", tours.TourCancelView.as_view()),
+    path("tours/<uuid:tour_id>/golfers", golfers.GolferListView.as_view()),
+    path("tours/<uuid:tour_id>/golfers/<uuid:user_id>/", include(golfer_urlpatterns)),
+    path("tours/<uuid:tour_id>/assign-car", golfers.CarAssignmentView.as_view()),
+    path("tours/<uuid:tour_id>/assign-room", golfers.RoomAssignmentView.as_view()),
     path("tours/<uuid:tour_id>/registrations", registrations.RegistrationListView.as_view()),
     path("tours/<uuid:tour_id>/registrations.csv", exports.CsvExportView.as_view()),
     path("tours/<uuid:tour_id>/registrations.xlsx", exports.XlsxExportView.as_view()),

@@ -81,7 +81,9 @@ def require_known_caddy_categories(*, tour_id: UUID, choice_changes: Sequence[Ma
     chosen_ids = [change.get("caddy_category_id") for change in choice_changes]
     known_ids = {
         None,
-        *CaddyCategory.objects.filter(tour_id=tour_id, id__in=chosen_ids).values_list("id", flat=True),
+        *CaddyCategory.objects.filter(tour_id=tour_id, id__in=filter(None, chosen_ids)).values_list(
+            "id", flat=True
+        ),
     }
     for index, chosen_id in enumerate(chosen_ids):
         if chosen_id not in known_ids:

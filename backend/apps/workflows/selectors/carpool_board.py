@@ -92,7 +92,8 @@ def list_driver_requests(carpool: Carpool) -> list[PendingRequest]:
             request=seat,
             match_type=MatchType.CARPOOL,
             golfer=seat.user,
-            description=f"{'You offered a seat' if seat.is_offer else 'Asks for a seat'} · from {seat.passenger_city}",
+            description=f"{'You offered a seat' if seat.is_offer else 'Asks for a seat'}"
+            f" · from {seat.passenger_city}",
             bill_effect=calculate_occupancy_effect(carpool=carpool, occupant_change=1),
         )
         for seat in seats

@@ -55,12 +55,16 @@ def list_flight_options(
     flights = (
         Flight.objects.filter(stop_id__in=choice_by_stop_id, members__status=RequestStatus.ACCEPTED)
         .exclude(id__in=own_requests.values("flight_id"))
-        .annotate(member_count=Count("members"))
+        .annotate(
+            member_count=Count("members"),
+            group_mate_count=Count("members", filter=is_group_mate),
+            mean_handicap=Avg("members__user__handicap"),
+        )
         .filter(member_count__lt=FLIGHT_CAPACITY)
         .order_by(
             order_matches_first(Exists(same_holes_choices)),
-            Count("members", filter=is_group_mate).desc(),
-            order_by_handicap_distance(handicap=Avg("members__user__handicap"), user=user),
+            "-group_mate_count",
+            order_by_handicap_distance(handicap=F("mean_handicap"), user=user),
             "created_at",
         )
     )

@@ -3,11 +3,11 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from decimal import Decimal
-from typing import TypeVar
+from typing import ClassVar, TypeVar, cast
 from uuid import UUID
 
 from django.db import models
-from django.db.models import Case, Expression, F, OrderBy, Q, QuerySet, Value, When, Window
+from django.db.models import Case, Exists, F, OrderBy, Q, QuerySet, Value, When, Window
 from django.db.models.functions import Abs, RowNumber
 
 from apps.accounts.models import User
@@ -61,12 +61,12 @@ class ListPage(Page):
 
     search: str
 
-    excluded_statuses = ACTIVE_STATUSES
+    excluded_statuses: ClassVar[tuple[RequestStatus, ...]] = ACTIVE_STATUSES
 
     def select_rows(self, queryset: RankedQuerySet, *, name_path: str, partition: str) -> RankedQuerySet:
         if self.search:
             queryset = queryset.filter(**{f"{name_path}__icontains": self.search})
-        return queryset[self.window]
+        return cast(RankedQuerySet, queryset[self.window])
 
 
 @dataclass(frozen=True)
@@ -78,7 +78,8 @@ class TopSuggestions:
     excluded_statuses = (*ACTIVE_STATUSES, RequestStatus.DECLINED)
 
     def select_rows(self, queryset: RankedQuerySet, *, name_path: str, partition: str) -> RankedQuerySet:
-        rank = Window(RowNumber(), partition_by=partition, order_by=list(queryset.query.order_by))
+        ordering = cast(Sequence[OrderBy | str], queryset.query.order_by)
+        rank = Window(RowNumber(), partition_by=partition, order_by=ordering)
         return queryset.alias(rank=rank).filter(rank__lte=self.count)
 
 
@@ -99,11 +100,11 @@ def match_departure_city(departures: Iterable[Registration | Car]) -> Q:
     )
 
 
-def order_matches_first(condition: Q | Expression) -> OrderBy:
+def order_matches_first(condition: Q | Exists) -> OrderBy:
     return Case(When(condition, then=0), default=1).asc()
 
 
-def order_by_handicap_distance(*, handicap: F | Expression, user: User) -> OrderBy:
+def order_by_handicap_distance(*, handicap: F, user: User) -> OrderBy:
     """Without a handicap of their own, `user` sees the highest handicaps first."""
     own_handicap = Decimal(54) if user.handicap is None else user.handicap
     return Abs(handicap - Value(own_handicap)).asc(nulls_last=True)

@@ -87,3 +87,8 @@ class FlightBoardSerializer(BoardSerializer):
 
 class RoomBoardSerializer(BoardSerializer):
     my_room = MyRoomSerializer(allow_null=True)
+
+
+class OptionPageSerializer(serializers.Serializer):
+    results = MatchOptionSerializer(many=True)
+    next_offset = serializers.IntegerField(allow_null=True)

@@ -112,7 +112,7 @@ def apply_plans(*, tour: Tour, plans: Sequence[StopPlan], leader: User) -> None:
         tour=tour,
         condition=match_any([Q(flight_id__in=obsolete_ids), *competing_requests]),
         golfer_ids=affected_ids,
-        text=f"A flight request for {tour.title} has ended, because {leader.name}'s group now plays together.",
+        text=f"A flight request for {tour.title} has ended: {leader.name}'s group now plays together.",
     )
     Flight.objects.filter(id__in=obsolete_ids).delete()
     Flight.objects.bulk_create(plan.flight for plan in plans if plan.is_new_flight)

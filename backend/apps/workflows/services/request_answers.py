@@ -109,9 +109,10 @@ def answer_request(
         return request
     set_request_status(request=request, status=TARGET_STATUSES[action])
     is_declined = action == RequestAction.DECLINE
+    outcome = "declined your" if is_declined else "cancelled a"
     notify_users(
         user_ids={request.sender_id, request.recipient_id} - {actor.id},
-        text=f"{actor.name} {'declined your' if is_declined else 'cancelled a'} {handler.request_name} for {tour.title}.",
+        text=f"{actor.name} {outcome} {handler.request_name} for {tour.title}.",
         notification_type=NotificationType.DECLINED if is_declined else NotificationType.CANCELLED,
         screen=handler.screen,
         tour_id=tour.id,

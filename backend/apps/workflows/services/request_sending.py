@@ -50,7 +50,8 @@ def send_seat_request(*, car_id: UUID, actor: User, user_id: UUID | None) -> Car
         same_parties=Q(car__driver_id=carpool.car.driver_id, user=passenger),
         require_availability=lambda: require_free_seat(carpool=carpool, passenger=passenger),
         actor=actor,
-        text=f"{actor.name} {'offers you a seat' if is_offer else 'asks for a seat in your car'} for {tour.title}.",
+        text=f"{actor.name} {'offers you a seat' if is_offer else 'asks for a seat in your car'} "
+        f"for {tour.title}.",
     )
 
 

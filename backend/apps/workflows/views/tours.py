@@ -32,8 +32,7 @@ class TourListView(APIView):
     def get(self, request: AuthenticatedRequest) -> Response:
         page = Page(**parse_input(PageQuerySerializer, request.query_params))
         cards = list_tour_cards(tours=select_upcoming_tours(), user=request.user, window=page.window)
-        result = {"results": cards[: page.limit], "next_offset": page.get_next_offset(row_count=len(cards))}
-        return Response(TourPageSerializer(result).data)
+        return Response(TourPageSerializer(page.build_result(cards)).data)
 
 
 class MyToursView(APIView):
