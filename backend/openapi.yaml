@@ -1096,6 +1096,87 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/draw:
+    post:
+      operationId: applyDraw
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DrawInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TourTeeSheets'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/draw/preview:
+    get:
+      operationId: getOrganiserDrawPreview
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: query
+        name: seed
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        required: true
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DrawPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /organiser/tours/{tourId}/duplicate:
     post:
       operationId: duplicateTour
@@ -1729,6 +1810,218 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/OrganiserTour'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/tee-sheets:
+    get:
+      operationId: getOrganiserTeeSheets
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TourTeeSheets'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/tee-sheets/{stopId}/flight-moves:
+    post:
+      operationId: moveFlight
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: stopId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TeeSlotInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TourTeeSheets'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/tee-sheets/{stopId}/golfer-moves:
+    post:
+      operationId: moveGolfers
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: stopId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GolferMovesInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TourTeeSheets'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/tee-sheets/{stopId}/times:
+    put:
+      operationId: setTeeTimes
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: stopId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TeeTimesInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TourTeeSheets'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/tee-sheets/publish:
+    post:
+      operationId: publishTeeSheets
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TeeSheetPublicationInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TourTeeSheets'
           description: ''
         4XX:
           description: The request was refused.
@@ -3102,6 +3395,60 @@ components:
       - golfer
       - isMe
       - phone
+    DrawChange:
+      type: object
+      properties:
+        stopId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        isMoved:
+          type: boolean
+          description: False when the golfer had no flight.
+      required:
+      - isMoved
+      - stopId
+      - userId
+    DrawInputRequest:
+      type: object
+      properties:
+        seed:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        fingerprint:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - fingerprint
+      - seed
+    DrawPreview:
+      type: object
+      properties:
+        seed:
+          type: integer
+        fingerprint:
+          type: string
+        placedGolferCount:
+          type: integer
+        movedGolferCount:
+          type: integer
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/DrawChange'
+        result:
+          $ref: '#/components/schemas/TourTeeSheets'
+      required:
+      - changes
+      - fingerprint
+      - movedGolferCount
+      - placedGolferCount
+      - result
+      - seed
     Equipment:
       enum:
       - none
@@ -3273,6 +3620,41 @@ components:
       - gender
       - name
       - phone
+    GolferMoveRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        fromFlightId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for a golfer without a flight.
+        toFlightId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null leaves the golfer without a flight.
+        isNewFlight:
+          type: boolean
+          default: false
+          description: Opens a flight with the id `toFlightId`.
+      required:
+      - fromFlightId
+      - toFlightId
+      - userId
+    GolferMovesInputRequest:
+      type: object
+      properties:
+        moves:
+          type: array
+          items:
+            $ref: '#/components/schemas/GolferMoveRequest'
+          maxItems: 2
+          minItems: 1
+      required:
+      - moves
     GolferRegistration:
       type: object
       description: Everything that the wizard needs when an organiser fills it in.
@@ -4980,6 +5362,148 @@ components:
       - createdAt
       - id
       - text
+    TeeSheet:
+      type: object
+      properties:
+        stopId:
+          type: string
+          format: uuid
+        courseName:
+          type: string
+        city:
+          type: string
+        date:
+          type: string
+          format: date
+        firstTeeTime:
+          type: string
+          format: time
+        intervalMinutes:
+          type: integer
+        isPublished:
+          type: boolean
+        flights:
+          type: array
+          items:
+            $ref: '#/components/schemas/TeeSheetFlight'
+        unplacedPlayers:
+          type: array
+          items:
+            $ref: '#/components/schemas/TeeSheetPlayer'
+      required:
+      - city
+      - courseName
+      - date
+      - firstTeeTime
+      - flights
+      - intervalMinutes
+      - isPublished
+      - stopId
+      - unplacedPlayers
+    TeeSheetFlight:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        slotIndex:
+          type: integer
+        teeTime:
+          type: string
+          format: time
+          nullable: true
+          description: Null when it would fall after midnight.
+        isPublished:
+          type: boolean
+          description: Whether the flight's golfers see `teeTime`.
+        holes:
+          allOf:
+          - $ref: '#/components/schemas/Holes'
+          nullable: true
+          description: Null when the players differ.
+        openSpotCount:
+          type: integer
+        players:
+          type: array
+          items:
+            $ref: '#/components/schemas/TeeSheetPlayer'
+      required:
+      - holes
+      - id
+      - isPublished
+      - openSpotCount
+      - players
+      - slotIndex
+      - teeTime
+    TeeSheetPlayer:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        handicap:
+          type: number
+          format: double
+          maximum: 54
+          minimum: -10
+          nullable: true
+        holes:
+          $ref: '#/components/schemas/Holes'
+        isInGroup:
+          type: boolean
+        isDrawn:
+          type: boolean
+          description: False for a golfer who chose this flight, or has none.
+        repeatedFlightmateNames:
+          type: array
+          items:
+            type: string
+      required:
+      - handicap
+      - holes
+      - isDrawn
+      - isInGroup
+      - name
+      - repeatedFlightmateNames
+      - userId
+    TeeSheetPublicationInputRequest:
+      type: object
+      properties:
+        stopIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          minItems: 1
+      required:
+      - stopIds
+    TeeSlotInputRequest:
+      type: object
+      properties:
+        flightId:
+          type: string
+          format: uuid
+        slotIndex:
+          type: integer
+          minimum: 0
+      required:
+      - flightId
+      - slotIndex
+    TeeTimesInputRequest:
+      type: object
+      properties:
+        firstTeeTime:
+          type: string
+          format: time
+        intervalMinutes:
+          type: integer
+          maximum: 30
+          minimum: 5
+      required:
+      - firstTeeTime
+      - intervalMinutes
     Tour:
       type: object
       properties:
@@ -5402,6 +5926,28 @@ components:
       - options
       - tourId
       - tourTitle
+    TourTeeSheets:
+      type: object
+      properties:
+        tourTitle:
+          type: string
+        tourStatus:
+          $ref: '#/components/schemas/TourStatus'
+        unplacedGolferCount:
+          type: integer
+          description: Golfers who lack a flight at a stop to come.
+        repeatedPairCount:
+          type: integer
+        sheets:
+          type: array
+          items:
+            $ref: '#/components/schemas/TeeSheet'
+      required:
+      - repeatedPairCount
+      - sheets
+      - tourStatus
+      - tourTitle
+      - unplacedGolferCount
     TransportMode:
       enum:
       - ownCar

@@ -26,6 +26,7 @@ INSTALLED_APPS = [
     "apps.payments",
     "apps.announcements",
     "apps.invoices",
+    "apps.tee_sheets",
     "apps.workflows",
     "apps.organiser",
 ]

@@ -2,7 +2,7 @@
 
 from django.urls import include, path
 
-from apps.organiser.views import exports, golfers, registrations, tours
+from apps.organiser.views import exports, golfers, registrations, tee_sheets, tours
 
 golfer_urlpatterns = [
     path("registration", golfers.GolferRegistrationView.as_view()),
@@ -29,5 +29,12 @@ urlpatterns = [
     path("tours/<uuid:tour_id>/registrations", registrations.RegistrationListView.as_view()),
     path("tours/<uuid:tour_id>/registrations.csv", exports.CsvExportView.as_view()),
     path("tours/<uuid:tour_id>/registrations.xlsx", exports.XlsxExportView.as_view()),
+    path("tours/<uuid:tour_id>/draw", tee_sheets.DrawView.as_view()),
+    path("tours/<uuid:tour_id>/draw/preview", tee_sheets.DrawPreviewView.as_view()),
+    path("tours/<uuid:tour_id>/tee-sheets", tee_sheets.TeeSheetsView.as_view()),
+    path("tours/<uuid:tour_id>/tee-sheets/publish", tee_sheets.TeeSheetPublicationView.as_view()),
+    path("tours/<uuid:tour_id>/tee-sheets/<uuid:stop_id>/times", tee_sheets.TeeTimesView.as_view()),
+    path("tours/<uuid:tour_id>/tee-sheets/<uuid:stop_id>/golfer-moves", tee_sheets.GolferMovesView.as_view()),
+    path("tours/<uuid:tour_id>/tee-sheets/<uuid:stop_id>/flight-moves", tee_sheets.FlightMoveView.as_view()),
     path("registrations/<uuid:registration_id>", registrations.RegistrationDetailView.as_view()),
 ]
