@@ -10,7 +10,7 @@ async function sendCodeTo(page: Page, phone: string) {
 }
 
 test('sign-in', async ({ page }) => {
-  await openApp(page, null, '/sign-in');
+  await openApp(page, null);
   await page.getByLabel('Mobile number').fill('0300 1234567');
   await captureScreen(page, 'sign-in');
 
@@ -25,7 +25,7 @@ test('sign-in', async ({ page }) => {
 });
 
 test('code entry', async ({ page }) => {
-  await openApp(page, null, '/sign-in');
+  await openApp(page, null);
   await sendCodeTo(page, '0321 5550188');
   const codeInput = page.getByLabel('6-digit code');
   await codeInput.fill('482');

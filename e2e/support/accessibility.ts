@@ -14,6 +14,8 @@ export async function expectAccessible(page: Page, screenName = page.url()): Pro
   const { violations } = await new AxeBuilder({ page }).disableRules(DOCUMENT_RULES).analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
+    );
   expect.soft(findings, `Accessibility of ${screenName}`).toEqual([]);
 }

@@ -114,7 +114,8 @@ export async function renderApp({
     async restart(restartPath = '/'): Promise<void> {
       await advanceTime();
       screen.unmount();
-      jest.clearAllTimers();
+      // New fake timers drop the old app's timers; jest.clearAllTimers would also reset the clock.
+      jest.useFakeTimers({ now: Date.now() });
       appStore = await createTestStore(services);
       await renderRoutes(restartPath);
     },

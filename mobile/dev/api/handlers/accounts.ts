@@ -6,6 +6,7 @@ export const createHandlers: HandlerFactory = ({ user }) => {
     requestCode: ({ body }) => ({ phone: body.phone, resendAfterSeconds: 60 }),
     verifyCode: () => ({ token: 'test-token', user: storedUser }),
     signOut: () => undefined,
+    deleteMe: () => undefined,
     getMe: () => storedUser,
     updateMe: ({ body }) => {
       storedUser = { ...storedUser, ...body, isProfileComplete: true };

@@ -10,9 +10,9 @@ import { useAppSelector } from '@/lib/store/hooks';
 
 import { PhoneNumberForm } from './PhoneNumberForm';
 
-const MAX_COVER_HEIGHT = 270;
+const MAX_COVER_HEIGHT = 320;
 /** The height of everything under the cover, which a small phone shows without scrolling. */
-const CONTENT_HEIGHT = 420;
+const CONTENT_HEIGHT = 400;
 const MIN_COVER_HEIGHT = 120;
 /** Keeps the button under the focused field above the keyboard. */
 const FOCUSED_FIELD_MARGIN = 120;
@@ -35,7 +35,7 @@ export function SignInScreen() {
     >
       {isFocused && <StatusBar style="light" />}
       <TourCover seed="Karwan" sceneName="golden" height={coverHeight} />
-      <View className="gap-4 p-gutter">
+      <View className="-mt-6 gap-4 rounded-t-sheet bg-background p-gutter">
         <View className="items-center gap-2">
           <Text role="heading" variant="display" color="accent">
             Karwan

@@ -10,7 +10,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }) {
       visible
       title="Sign out?"
       message="Your registrations stay as they are. You will need a new code by text to sign in again."
-      confirmLabel="Sign out"
+      confirmLabel="Yes, sign out"
       cancelLabel="Stay signed in"
       onConfirm={signOut}
       onClose={onClose}

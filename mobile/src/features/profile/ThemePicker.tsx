@@ -5,7 +5,7 @@ import { toOptions } from '@/lib/formatting';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { selectThemePreference, themeSelected } from '@/lib/store/preferencesSlice';
 
-const THEME_OPTIONS = toOptions({ system: 'Automatic', light: 'Light', dark: 'Dark' });
+const THEME_OPTIONS = toOptions({ system: 'Auto', light: 'Light', dark: 'Dark' });
 
 export function ThemePicker() {
   const dispatch = useAppDispatch();

@@ -17,7 +17,7 @@ export function parseMobileNumber(text: string): string | null {
 export const phoneSchema = z
   .string()
   .transform(parseMobileNumber)
-  .pipe(z.string('Enter a Pakistani mobile number, such as 0300 1234567'));
+  .pipe(z.string('Enter a Pakistani mobile number, such as 0300\u00a01234567'));
 
 /** Like `phoneSchema`, but empty text stays empty. */
 export const optionalPhoneSchema = z

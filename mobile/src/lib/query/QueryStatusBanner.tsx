@@ -1,5 +1,5 @@
 import { Banner } from '@/components';
-import { formatTimeAgo } from '@/lib/formatting';
+import { formatDateTime } from '@/lib/formatting';
 import { useIsOnline } from '@/lib/store/useIsOnline';
 
 import type { QueryResult } from './types';
@@ -9,7 +9,7 @@ export function QueryStatusBanner({ query }: { query: QueryResult }) {
   const isOnline = useIsOnline();
   const { fulfilledTimeStamp, refetch } = query;
   const lastUpdate = fulfilledTimeStamp
-    ? ` Last updated ${formatTimeAgo(new Date(fulfilledTimeStamp))}.`
+    ? ` Last updated ${formatDateTime(new Date(fulfilledTimeStamp))}.`
     : '';
 
   if (!isOnline) {

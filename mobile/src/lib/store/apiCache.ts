@@ -31,9 +31,11 @@ const storedCacheSchema = z.object({
   ),
 });
 
+const searchArgumentsSchema = z.object({ search: z.string().min(1) });
+
 function isNeededOffline({ data, endpointName, error, originalArgs }: QueryEntry): boolean {
   const hasUsableData = data !== undefined && data !== '' && !isRefusal(error);
-  const isSearch = Boolean((originalArgs as { search?: string } | undefined)?.search);
+  const isSearch = searchArgumentsSchema.safeParse(originalArgs).success;
   return hasUsableData && !isSearch && !/organiser/i.test(endpointName ?? '');
 }
 
