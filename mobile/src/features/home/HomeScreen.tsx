@@ -1,13 +1,51 @@
-import { Screen, ScreenHeading } from '@/components';
-import { getFirstName } from '@/lib/formatting';
-import { useCurrentUser } from '@/lib/session/useCurrentUser';
+import { EmptyState } from '@/components';
+import { TourSection } from '@/features/tours/TourListCard';
+import { TourListSkeleton } from '@/features/tours/TourListSkeleton';
+import { hasResumableDraft, hasSubmitted } from '@/features/tours/tourPaths';
+import { useGetHomeQuery, type Home, type TourCard } from '@/lib/api/generated';
+import { QueryScreen } from '@/lib/query/QueryScreen';
 
-export function HomeScreen() {
-  const user = useCurrentUser();
+import { HomeHeading } from './HomeHeading';
+
+/** Puts the golfer's own tours first. A golfer who has none sees every tour in the first section. */
+function splitTours(tours: TourCard[]) {
+  const ownTours = tours.filter((tour) => hasSubmitted(tour) || hasResumableDraft(tour));
+  const firstTours = ownTours.length > 0 ? ownTours : tours;
+  return { firstTours, moreTours: tours.filter((tour) => !firstTours.includes(tour)) };
+}
+
+function NoTours() {
+  return (
+    <EmptyState
+      title="No upcoming tours"
+      message="New tours appear here as soon as an organiser publishes them."
+    />
+  );
+}
+
+function HomeContent({ home }: { home: Home }) {
+  const { firstTours, moreTours } = splitTours(home.tours);
+  if (home.tours.length === 0) return <NoTours />;
 
   return (
-    <Screen hideHeader>
-      <ScreenHeading overline="Welcome," title={getFirstName(user.name)} />
-    </Screen>
+    <>
+      <TourSection title="Upcoming tours" tours={firstTours} />
+      <TourSection title="More tours" tours={moreTours} />
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const homeQuery = useGetHomeQuery();
+
+  return (
+    <QueryScreen
+      hideHeader
+      query={homeQuery}
+      heading={<HomeHeading unreadCount={homeQuery.data?.unreadNotificationCount ?? 0} />}
+      skeleton={<TourListSkeleton />}
+    >
+      {(home) => <HomeContent home={home} />}
+    </QueryScreen>
   );
 }

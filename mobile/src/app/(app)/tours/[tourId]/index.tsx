@@ -1,0 +1,1 @@
+export { TourDetailsScreen as default } from '@/features/tours/details/TourDetailsScreen';

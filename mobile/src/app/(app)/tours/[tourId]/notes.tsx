@@ -1,0 +1,1 @@
+export { ImportantNotesScreen as default } from '@/features/tours/notes/ImportantNotesScreen';

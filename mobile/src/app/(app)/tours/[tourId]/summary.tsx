@@ -1,0 +1,1 @@
+export { TourSummaryScreen as default } from '@/features/tours/summary/TourSummaryScreen';
