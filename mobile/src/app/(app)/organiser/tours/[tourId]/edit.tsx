@@ -1,0 +1,1 @@
+export { EditTourScreen as default } from '@/features/organiser/editor/EditTourScreen';

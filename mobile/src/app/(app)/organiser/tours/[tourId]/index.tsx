@@ -1,0 +1,1 @@
+export { TourHubScreen as default } from '@/features/organiser/tours/TourHubScreen';

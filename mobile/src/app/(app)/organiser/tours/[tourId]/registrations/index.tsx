@@ -1,0 +1,1 @@
+export { RegistrationsScreen as default } from '@/features/organiser/registrations/RegistrationsScreen';

@@ -1,0 +1,1 @@
+export { NewTourScreen as default } from '@/features/organiser/editor/NewTourScreen';

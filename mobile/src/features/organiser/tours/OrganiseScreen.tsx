@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+
+import {
+  Button,
+  EmptyState,
+  ScreenHeading,
+  SectionLabel,
+  Skeleton,
+  SkeletonCard,
+} from '@/components';
+import type { OrganiserTourCard } from '@/lib/api/generated';
+import { QueryListScreen } from '@/lib/query/QueryListScreen';
+
+import { OrganisedTourCard } from './OrganisedTourCard';
+import { getPagingProps, useListOrganiserTourPagesInfiniteQuery } from './pagedQueries';
+
+function openNewTour(): void {
+  router.push('/organiser/tours/new');
+}
+
+const SKELETON = (
+  <Skeleton>
+    <SkeletonCard withCover />
+    <SkeletonCard />
+  </Skeleton>
+);
+
+const EMPTY_STATE = (
+  <EmptyState
+    title="No tours yet"
+    message="Set the dates, add the courses and publish. It takes about five minutes."
+    action={{ label: 'Create a tour', onPress: openNewTour }}
+  />
+);
+
+function isPastTour({ status }: OrganiserTourCard): boolean {
+  return status === 'completed' || status === 'cancelled';
+}
+
+export function OrganiseScreen() {
+  const query = useListOrganiserTourPagesInfiniteQuery();
+  const tours = query.data?.pages.flatMap((page) => page.results) ?? [];
+  const firstPastTour = tours.find(isPastTour);
+  const newTourButton = <Button compact icon="add" label="New tour" onPress={openNewTour} />;
+
+  return (
+    <QueryListScreen
+      hideHeader
+      query={query}
+      skeleton={SKELETON}
+      emptyState={EMPTY_STATE}
+      listHeader={<ScreenHeading title="Organise" trailing={newTourButton} />}
+      getItems={() => tours}
+      getItemKey={(tour) => tour.id}
+      renderItem={(tour) => (
+        <>
+          {tour === firstPastTour && <SectionLabel title="Past and cancelled" />}
+          <OrganisedTourCard tour={tour} />
+        </>
+      )}
+      {...getPagingProps(query)}
+    />
+  );
+}

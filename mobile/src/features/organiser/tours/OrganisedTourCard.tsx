@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Card, ProgressTrack, Text, Touchable, TourCover } from '@/components';
+import type { OrganiserTourCard } from '@/lib/api/generated';
+import { formatCount, formatDateRange, formatList, joinDetails } from '@/lib/formatting';
+
+import { TourStatusBadge } from './TourStatusBadge';
+
+const COVER_HEIGHT = 72;
+
+function describeCounts(tour: OrganiserTourCard): string {
+  const { status, capacity, submittedCount, waitlistedCount, draftCount } = tour;
+  if (status === 'draft') return 'Not visible to golfers yet';
+  return joinDetails(
+    capacity === null
+      ? `${submittedCount} registered`
+      : `${submittedCount} of ${capacity} registered`,
+    waitlistedCount > 0 && `${waitlistedCount} waiting`,
+    status === 'open' && draftCount > 0 && formatCount(draftCount, 'draft'),
+  );
+}
+
+export function OrganisedTourCard({ tour }: { tour: OrganiserTourCard }) {
+  const isActive = tour.status === 'open' || tour.status === 'closed';
+
+  return (
+    <Touchable onPress={() => router.push(`/organiser/tours/${tour.id}`)}>
+      <Card flush>
+        {isActive && <TourCover seed={tour.id} height={COVER_HEIGHT} />}
+        <View className="gap-2 p-4">
+          <View>
+            <Text variant="heading">{tour.title}</Text>
+            <Text variant="secondary">
+              {joinDetails(
+                formatDateRange(tour.startDate, tour.endDate, { withYear: true }),
+                formatList(tour.cities),
+              )}
+            </Text>
+          </View>
+          {isActive && tour.capacity !== null && (
+            <ProgressTrack fraction={tour.submittedCount / tour.capacity} />
+          )}
+          <View className="flex-row flex-wrap items-center justify-between gap-2">
+            <Text variant="secondaryStrong">{describeCounts(tour)}</Text>
+            <View>
+              <TourStatusBadge status={tour.status} />
+            </View>
+          </View>
+        </View>
+      </Card>
+    </Touchable>
+  );
+}

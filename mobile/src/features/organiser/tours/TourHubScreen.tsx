@@ -1,0 +1,110 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, Card, FooterNote, ScreenHeading, StatRow, Text } from '@/components';
+import { useGetOrganiserTourQuery, type OrganiserTour } from '@/lib/api/generated';
+import { formatDateRange, formatRelativeDay, joinDetails } from '@/lib/formatting';
+import { QueryScreen } from '@/lib/query/QueryScreen';
+import { useIsOnline } from '@/lib/store/useIsOnline';
+
+import { ExportButton } from '../exports/ExportButton';
+import { DraftChecklist } from './DraftChecklist';
+import type { StatusActionName } from './statusActions';
+import { StatusActionSheet } from './StatusActionSheet';
+import { TourMenu } from './TourMenu';
+import { TourSettingsMenu } from './TourSettingsMenu';
+import { TourStatusBadge } from './TourStatusBadge';
+
+export function TourHubScreen() {
+  const { tourId } = useLocalSearchParams<{ tourId: string }>();
+  const tourQuery = useGetOrganiserTourQuery({ tourId });
+  const [actionName, setActionName] = useState<StatusActionName | null>(null);
+  const loadedTour = tourQuery.currentData;
+
+  return (
+    <QueryScreen
+      title="Organise"
+      query={tourQuery}
+      headerRight={
+        loadedTour && loadedTour.status !== 'draft' && <ExportButton tour={loadedTour} />
+      }
+      renderFooter={(tour) =>
+        tour.status === 'draft' && <PublishFooter onPress={() => setActionName('publish')} />
+      }
+    >
+      {(tour) => (
+        <>
+          <TourHeading tour={tour} />
+          {tour.status === 'draft' ? (
+            <DraftChecklist tour={tour} />
+          ) : (
+            <PublishedTourContent tour={tour} />
+          )}
+          <TourSettingsMenu tour={tour} onSelectAction={setActionName} />
+          {actionName && (
+            <StatusActionSheet
+              tour={tour}
+              actionName={actionName}
+              onClose={() => setActionName(null)}
+            />
+          )}
+        </>
+      )}
+    </QueryScreen>
+  );
+}
+
+function TourHeading({ tour }: { tour: OrganiserTour }) {
+  return (
+    <View className="gap-1">
+      <ScreenHeading title={tour.title} />
+      <View className="flex-row flex-wrap items-center gap-2">
+        <View>
+          <TourStatusBadge status={tour.status} />
+        </View>
+        <Text variant="secondary">
+          {joinDetails(
+            formatDateRange(tour.startDate, tour.endDate, { withYear: true }),
+            tour.status === 'open' && `closes ${formatRelativeDay(tour.registrationClosesAt)}`,
+          )}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function PublishedTourContent({ tour }: { tour: OrganiserTour }) {
+  return (
+    <>
+      <TourCounts tour={tour} />
+      <TourMenu tour={tour} />
+    </>
+  );
+}
+
+function TourCounts({ tour }: { tour: OrganiserTour }) {
+  const stats = [
+    { label: 'Registered', value: tour.submittedCount },
+    { label: 'Drafts', value: tour.draftCount },
+  ];
+  if (tour.waitlistedCount > 0) stats.push({ label: 'Waitlist', value: tour.waitlistedCount });
+  else if (tour.placesLeft !== null) stats.push({ label: 'Places left', value: tour.placesLeft });
+
+  return (
+    <Card>
+      <StatRow stats={stats} />
+    </Card>
+  );
+}
+
+function PublishFooter({ onPress }: { onPress: () => void }) {
+  const isOnline = useIsOnline();
+
+  return (
+    <>
+      {!isOnline && <FooterNote text="You can publish once you are back online." />}
+      <Button label="Publish" disabled={!isOnline} onPress={onPress} />
+    </>
+  );
+}
