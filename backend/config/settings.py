@@ -2,6 +2,7 @@
 
 from urllib.parse import urlsplit
 
+import redis
 from django_guid.integrations import CeleryIntegration
 
 from config import environment
@@ -49,7 +50,11 @@ CACHES = {
     },
 }
 CHANNEL_LAYERS = {
-    "default": {"BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer", "CONFIG": {"hosts": [REDIS_URL]}},
+    "default": {
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        # The retry replaces a connection that was idle while Redis restarted.
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "retry_on_error": [redis.ConnectionError]}]},
+    },
 }
 
 CELERY_BROKER_URL = REDIS_URL

@@ -29,20 +29,22 @@ ACCEPTED_CODE_COUNT = 2
 BCRYPT_ROUNDS = 10
 
 
-@transaction.atomic
 def request_code(*, phone: str) -> None:
-    """Store a new code and queue its SMS. A failure to queue stores nothing, so it starts no resend wait."""
-    state = lock_sign_in_state(phone=phone)
-    require_code_quota(state=state)
+    """Store a new code and queue its SMS. A code that cannot be queued is deleted, so it starts no wait."""
     code = f"{secrets.randbelow(10**6):06}"
-    code_hash = bcrypt.hashpw(code.encode(), bcrypt.gensalt(BCRYPT_ROUNDS)).decode()
-    expires_at = timezone.now() + CODE_LIFETIME
-    state.codes.create(code_hash=code_hash, expires_at=expires_at)
+    with transaction.atomic():
+        state = lock_sign_in_state(phone=phone)
+        require_code_quota(state=state)
+        sign_in_code = state.codes.create(
+            code_hash=bcrypt.hashpw(code.encode(), bcrypt.gensalt(BCRYPT_ROUNDS)).decode(),
+            expires_at=timezone.now() + CODE_LIFETIME,
+        )
     try:
         # `argsrepr` replaces the arguments in Celery's logs and events. The type stubs omit the option.
-        send_sign_in_code.apply_async((phone, code, expires_at), argsrepr="()")  # type: ignore[call-arg]
+        send_sign_in_code.apply_async((sign_in_code.id, code), argsrepr="()")  # type: ignore[call-arg]
     except BrokerError as error:
-        logger.exception("Could not queue a sign-in code")
+        sign_in_code.delete()
+        logger.error("Could not queue a sign-in code: %s", error)
         raise UnavailableError(
             "code_not_sent", "We could not send your code. Please try again in a moment."
         ) from error

@@ -1,12 +1,15 @@
 """Delivers sign-in codes through the email-to-SMS gateway."""
 
 import logging
-from datetime import datetime
+from uuid import UUID
 
 from celery import shared_task
 from django.conf import settings
 from django.core.mail import send_mail
+from django.db import OperationalError
 from django.utils import timezone
+
+from apps.accounts.models import SignInCode
 
 logger = logging.getLogger(__name__)
 
@@ -18,10 +21,15 @@ def build_gateway_address(phone: str) -> str:
 
 
 # SMTPException is an OSError. The code's expiry ends the retries.
-@shared_task(autoretry_for=(OSError,), max_retries=None, retry_backoff=True, retry_backoff_max=30)
-def send_sign_in_code(phone: str, code: str, expires_at: datetime) -> None:
-    if timezone.now() >= expires_at:
-        logger.warning("Dropped a sign-in code that expired before the gateway accepted it")
+@shared_task(
+    autoretry_for=(OSError, OperationalError), max_retries=None, retry_backoff=True, retry_backoff_max=30
+)
+def send_sign_in_code(code_id: UUID, code: str) -> None:
+    # The row is also missing when queueing timed out, but Redis stored the job after all.
+    unexpired_codes = SignInCode.objects.filter(id=code_id, expires_at__gt=timezone.now())
+    phone = unexpired_codes.values_list("state__phone", flat=True).first()
+    if phone is None:
+        logger.warning("Dropped a sign-in code that is no longer valid")
         return
     send_mail(
         subject="Karwan",

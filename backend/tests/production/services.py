@@ -9,6 +9,7 @@ import subprocess
 from contextlib import contextmanager
 from pathlib import Path
 
+import redis
 from aiosmtpd.controller import Controller
 
 from tests.production.processes import LOOPBACK, Process, find_free_port, is_port_open
@@ -77,6 +78,10 @@ class Redis:
     def start(self):
         self.process.start()
         self.process.wait_until_ready(lambda: is_port_open(self.port))
+
+    def list_channels(self):
+        with redis.Redis.from_url(self.url) as client:
+            return client.pubsub_channels()
 
     @contextmanager
     def stop_temporarily(self):

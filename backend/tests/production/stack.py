@@ -10,6 +10,7 @@ from contextlib import ExitStack, contextmanager
 from pathlib import Path
 
 import httpx
+import psutil
 from django.db import connection
 from websockets.sync.client import connect
 
@@ -36,6 +37,15 @@ class Server:
 
     def wait_until_ready(self):
         self.process.wait_until_ready(lambda: is_port_open(self.port) and self.http.get("/ready").is_success)
+
+    def get_workers(self):
+        """Return the live worker processes of a server that has more than one."""
+        children = psutil.Process(self.process.popen.pid).children()
+        return [
+            child
+            for child in children
+            if child.status() != psutil.STATUS_ZOMBIE and "--multiprocessing-fork" in child.cmdline()
+        ]
 
     def call_api(self, method, path, *, token=None, body=None):
         headers = {"Authorization": f"Bearer {token}"} if token else {}

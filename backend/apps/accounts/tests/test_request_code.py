@@ -1,11 +1,9 @@
 from collections import Counter
-from datetime import timedelta
 from smtplib import SMTPServerDisconnected
 from unittest import mock
 
 import bcrypt
 import pytest
-from django.utils import timezone
 from kombu.exceptions import OperationalError
 
 from apps.accounts.models import SignInCode
@@ -148,7 +146,20 @@ def test_the_job_retries_when_the_gateway_fails():
     assert send_mail.call_count == 2
 
 
-def test_the_job_does_not_send_an_expired_code(mailoutbox):
-    send_sign_in_code(PHONE, "123456", timezone.now() - timedelta(seconds=1))
+def test_the_job_does_not_send_an_expired_code(clock, mailoutbox):
+    with mock.patch.object(send_sign_in_code, "apply_async") as queue_job:
+        request_code()
+    clock.shift(600)
+
+    send_sign_in_code(*queue_job.call_args.args[0])
+
+    assert mailoutbox == []
+
+
+def test_a_job_that_was_stored_despite_the_503_sends_nothing(mailoutbox):
+    with mock.patch.object(send_sign_in_code, "apply_async", side_effect=OperationalError) as queue_job:
+        request_code()
+
+    send_sign_in_code(*queue_job.call_args.args[0])
 
     assert mailoutbox == []
