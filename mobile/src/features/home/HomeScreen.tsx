@@ -1,4 +1,6 @@
 import { EmptyState } from '@/components';
+import { InviteCodeButton } from '@/features/groups/invite/InviteCodeButton';
+import { PendingInvitations } from '@/features/groups/invite/PendingInvitations';
 import { TourSection } from '@/features/tours/TourListCard';
 import { TourListSkeleton } from '@/features/tours/TourListSkeleton';
 import { hasResumableDraft, hasSubmitted } from '@/features/tours/tourPaths';
@@ -29,8 +31,10 @@ function HomeContent({ home }: { home: Home }) {
 
   return (
     <>
+      <PendingInvitations invitations={home.invitations} />
       <TourSection title="Upcoming tours" tours={firstTours} />
       <TourSection title="More tours" tours={moreTours} />
+      <InviteCodeButton />
     </>
   );
 }

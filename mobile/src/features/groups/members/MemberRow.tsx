@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Badge, Button, ListRow } from '@/components';
+import { REGISTRATION_STEP_COUNT } from '@/features/tours/tourPaths';
 import type { Group, GroupMember } from '@/lib/api/generated';
 import { formatHandicap, formatRelativeDay, joinDetails } from '@/lib/formatting';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
@@ -8,8 +9,6 @@ import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { canManageGroup, getMemberName } from '../membership';
 import { MemberMenuSheet } from './MemberMenuSheet';
 import { RemoveMemberSheet } from './RemoveMemberSheet';
-
-const WIZARD_STEP_COUNT = 5;
 
 function ProgressBadge({ registration }: Pick<GroupMember, 'registration'>) {
   switch (registration?.status) {
@@ -19,7 +18,10 @@ function ProgressBadge({ registration }: Pick<GroupMember, 'registration'>) {
       return <Badge tone="accent" label="Waitlisted" />;
     case 'draft':
       return (
-        <Badge tone="info" label={`Step ${registration.currentStep} of ${WIZARD_STEP_COUNT}`} />
+        <Badge
+          tone="info"
+          label={`Step ${registration.currentStep} of ${REGISTRATION_STEP_COUNT}`}
+        />
       );
     default:
       return <Badge tone="neutral" label="Not started" />;
