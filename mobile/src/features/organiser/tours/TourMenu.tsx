@@ -20,6 +20,12 @@ export function TourMenu({ tour }: { tour: OrganiserTour }) {
           )}
           onPress={() => router.push(`${tourPath}/registrations`)}
         />
+        <ListRow
+          icon="golf"
+          title="Flights and tee sheets"
+          subtitle="Draw flights and publish tee times"
+          onPress={() => router.push(`${tourPath}/tee-sheets`)}
+        />
       </ListCard>
     </Section>
   );

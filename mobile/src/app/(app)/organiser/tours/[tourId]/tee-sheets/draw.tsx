@@ -1,0 +1,1 @@
+export { DrawPreviewScreen as default } from '@/features/organiser/teeSheets/DrawPreviewScreen';

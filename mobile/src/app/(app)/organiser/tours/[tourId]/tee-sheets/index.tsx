@@ -1,0 +1,1 @@
+export { TeeSheetsScreen as default } from '@/features/organiser/teeSheets/TeeSheetsScreen';

@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+
+import {
+  Badge,
+  FilterChips,
+  Skeleton,
+  SkeletonHeading,
+  SkeletonRows,
+  Text,
+  type BadgeProps,
+} from '@/components';
+import type { TeeSheet } from '@/lib/api/generated';
+import { formatCount, formatDate, joinDetails } from '@/lib/formatting';
+
+interface StopChipsProps {
+  sheets: readonly TeeSheet[];
+  sheet: TeeSheet;
+  onStopChange: (stopId: string) => void;
+}
+
+export function StopChips({ sheets, sheet, onStopChange }: StopChipsProps) {
+  if (sheets.length < 2) return null;
+  const options = sheets.map(({ stopId, city }, index) => ({
+    value: stopId,
+    label: joinDetails(String(index + 1), city),
+  }));
+
+  return (
+    <FilterChips label="Stop" options={options} value={sheet.stopId} onChange={onStopChange} />
+  );
+}
+
+export function StopHeading({ sheet, badge }: { sheet: TeeSheet; badge?: BadgeProps }) {
+  const unplacedCount = sheet.unplacedPlayers.length;
+
+  return (
+    <View className="gap-0.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <Text role="heading" variant="heading" className="shrink">
+          {sheet.courseName}
+        </Text>
+        {badge && <Badge {...badge} />}
+      </View>
+      <Text variant="secondary">
+        {joinDetails(
+          formatDate(sheet.date),
+          sheet.flights.length > 0 && formatCount(sheet.flights.length, 'flight'),
+          unplacedCount > 0 && `${unplacedCount} without a flight`,
+        )}
+      </Text>
+    </View>
+  );
+}
+
+export function SheetSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonHeading />
+      <SkeletonRows rowCount={4} />
+      <SkeletonRows rowCount={4} />
+    </Skeleton>
+  );
+}
