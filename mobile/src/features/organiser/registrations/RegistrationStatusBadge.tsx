@@ -1,8 +1,7 @@
 import { Badge } from '@/components';
+import { REGISTRATION_STEP_COUNT } from '@/features/tours/tourPaths';
+import { getRegistrationBadge } from '@/features/tours/tourStatus';
 import type { RegistrationRow } from '@/lib/api/generated';
-import { REGISTRATION_STATUS_LABELS } from '@/lib/formatting';
-
-const WIZARD_STEP_COUNT = 5;
 
 interface RegistrationStatusBadgeProps {
   registration: Pick<RegistrationRow, 'status' | 'currentStep' | 'waitlistPosition'>;
@@ -10,15 +9,11 @@ interface RegistrationStatusBadgeProps {
 
 export function RegistrationStatusBadge({ registration }: RegistrationStatusBadgeProps) {
   const { status, currentStep, waitlistPosition } = registration;
+  const badge = getRegistrationBadge(status);
 
   if (status === 'draft')
-    return <Badge tone="info" label={`Step ${currentStep} of ${WIZARD_STEP_COUNT}`} />;
+    return <Badge {...badge} label={`Step ${currentStep} of ${REGISTRATION_STEP_COUNT}`} />;
   if (status === 'waitlisted')
-    return <Badge tone="accent" label={`Waitlist no. ${waitlistPosition}`} />;
-  return (
-    <Badge
-      tone={status === 'submitted' ? 'success' : 'danger'}
-      label={REGISTRATION_STATUS_LABELS[status]}
-    />
-  );
+    return <Badge {...badge} label={`Waitlist no. ${waitlistPosition}`} />;
+  return <Badge {...badge} />;
 }

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Card, ProgressTrack, Text, Touchable, TourCover } from '@/components';
+import { Badge, Card, ProgressTrack, Text, Touchable, TourCover } from '@/components';
+import { getTourBadge, isTourActive } from '@/features/tours/tourStatus';
 import type { OrganiserTourCard } from '@/lib/api/generated';
 import { formatCount, formatDateRange, formatList, joinDetails } from '@/lib/formatting';
-
-import { TourStatusBadge } from './TourStatusBadge';
 
 const COVER_HEIGHT = 72;
 
@@ -22,7 +21,7 @@ function describeCounts(tour: OrganiserTourCard): string {
 }
 
 export function OrganisedTourCard({ tour }: { tour: OrganiserTourCard }) {
-  const isActive = tour.status === 'open' || tour.status === 'closed';
+  const isActive = isTourActive(tour);
 
   return (
     <Touchable onPress={() => router.push(`/organiser/tours/${tour.id}`)}>
@@ -44,7 +43,7 @@ export function OrganisedTourCard({ tour }: { tour: OrganiserTourCard }) {
           <View className="flex-row flex-wrap items-center justify-between gap-2">
             <Text variant="secondaryStrong">{describeCounts(tour)}</Text>
             <View>
-              <TourStatusBadge status={tour.status} />
+              <Badge {...getTourBadge(tour.status)} />
             </View>
           </View>
         </View>

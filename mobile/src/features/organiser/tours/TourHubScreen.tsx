@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, Card, FooterNote, ScreenHeading, StatRow, Text } from '@/components';
+import { Badge, Button, Card, FooterNote, ScreenHeading, StatRow, Text } from '@/components';
+import { getTourBadge } from '@/features/tours/tourStatus';
 import { useGetOrganiserTourQuery, type OrganiserTour } from '@/lib/api/generated';
 import { formatDateRange, formatRelativeDay, joinDetails } from '@/lib/formatting';
 import { QueryScreen } from '@/lib/query/QueryScreen';
@@ -14,7 +15,6 @@ import type { StatusActionName } from './statusActions';
 import { StatusActionSheet } from './StatusActionSheet';
 import { TourMenu } from './TourMenu';
 import { TourSettingsMenu } from './TourSettingsMenu';
-import { TourStatusBadge } from './TourStatusBadge';
 
 export function TourHubScreen() {
   const { tourId } = useLocalSearchParams<{ tourId: string }>();
@@ -61,7 +61,7 @@ function TourHeading({ tour }: { tour: OrganiserTour }) {
       <ScreenHeading title={tour.title} />
       <View className="flex-row flex-wrap items-center gap-2">
         <View>
-          <TourStatusBadge status={tour.status} />
+          <Badge {...getTourBadge(tour.status)} />
         </View>
         <Text variant="secondary">
           {joinDetails(

@@ -20,7 +20,7 @@ function splitNotes(notes: string): string[] {
     .filter(Boolean);
 }
 
-function OrganiserNotes({ notes }: { notes: string }) {
+export function OrganiserNotes({ notes }: { notes: string }) {
   const points = splitNotes(notes);
 
   return (

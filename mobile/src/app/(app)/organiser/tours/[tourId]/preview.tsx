@@ -1,0 +1,1 @@
+export { TourPreviewScreen as default } from '@/features/organiser/tours/TourPreviewScreen';
