@@ -36,9 +36,9 @@ export function FilterChips<Value extends OptionValue>({
                 role="radio"
                 aria-checked={isSelected}
                 onPress={() => onChange(option.value)}
-                containerClassName="min-h-touch py-1"
+                containerClassName="py-1"
                 className={clsx(
-                  'flex-row items-center gap-1.5 rounded-full border px-4 py-1',
+                  'min-h-9 flex-row items-center gap-1.5 rounded-full border px-4 py-1',
                   isSelected ? 'border-primary bg-primary' : 'border-border bg-card',
                 )}
               >

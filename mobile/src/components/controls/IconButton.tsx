@@ -29,9 +29,9 @@ export function IconButton({
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
-      containerClassName="h-touch w-touch"
+      containerClassName="w-touch"
       className={clsx(
-        'items-center justify-center rounded-full',
+        'h-touch w-touch items-center justify-center rounded-full',
         !plain && 'border border-border bg-card',
       )}
     >

@@ -41,6 +41,7 @@ export function OptionTiles<Value extends OptionValue>({
           return (
             <Touchable
               key={String(option.value)}
+              fillsRowHeight
               role="radio"
               aria-label={joinDetails(option.label, option.detail)}
               aria-checked={isSelected}

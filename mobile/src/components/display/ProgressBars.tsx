@@ -15,7 +15,7 @@ export function ProgressTrack({ fraction }: { fraction: number }) {
   }));
 
   return (
-    <View className="h-1.5 grow overflow-hidden rounded-full bg-border">
+    <View className="h-1.5 overflow-hidden rounded-full bg-border">
       <Animated.View style={fillStyle}>
         <View className="h-1.5 rounded-full bg-primary" />
       </Animated.View>

@@ -21,6 +21,11 @@ interface TouchableProps extends Omit<
   className?: string;
   /** Classes that position the control in its parent, such as `flex-1` or `self-start`. */
   containerClassName?: string;
+  /**
+   * Stretches the surface to the height of its row. Only for a container of definite width: in any
+   * other, native layout gives a growing child all the free height of the screen.
+   */
+  fillsRowHeight?: boolean;
   children: ReactNode;
 }
 
@@ -28,9 +33,11 @@ interface TouchableProps extends Omit<
 export function Touchable({
   className,
   containerClassName,
+  fillsRowHeight = false,
   children,
   ...pressableProps
 }: TouchableProps) {
+  const growStyle = fillsRowHeight ? { flexGrow: 1 } : undefined;
   const pressedScale = useReducedMotion() ? 1 : PRESSED_SCALE;
   const pressProgress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
@@ -46,8 +53,8 @@ export function Touchable({
       onPressOut={() => pressProgress.set(withSpring(0, RELEASE_SPRING))}
       {...pressableProps}
     >
-      <Animated.View style={[{ flexGrow: 1 }, animatedStyle]}>
-        <View className={className} style={{ flexGrow: 1 }}>
+      <Animated.View style={[growStyle, animatedStyle]}>
+        <View className={className} style={growStyle}>
           {children}
         </View>
       </Animated.View>

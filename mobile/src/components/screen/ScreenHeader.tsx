@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -30,7 +31,7 @@ export function ScreenHeader({ title, headerRight, onBack = navigateBack }: Scre
           variant="strong"
           numberOfLines={1}
           maxFontSizeMultiplier={1.4}
-          className="max-w-[56%] shrink"
+          className={clsx('shrink', !!headerRight && 'max-w-[56%]')}
         >
           {title}
         </Text>
