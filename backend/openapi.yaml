@@ -754,6 +754,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /organiser/payments/{paymentId}/void:
+    post:
+      operationId: voidPayment
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: paymentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /organiser/registrations/{registrationId}:
     get:
       operationId: getOrganiserRegistration
@@ -956,6 +990,86 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/announcements:
+    get:
+      operationId: listOrganiserAnnouncements
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 10000
+          minimum: 1
+          default: 1
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AnnouncementPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: sendAnnouncement
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnnouncementInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /organiser/tours/{tourId}/assign-car:
     post:
       operationId: assignGolferCar
@@ -1083,6 +1197,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/OrganiserTour'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/dashboard:
+    get:
+      operationId: getOrganiserDashboard
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
           description: ''
         4XX:
           description: The request was refused.
@@ -1623,6 +1771,91 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/payments:
+    get:
+      operationId: getOrganiserLedger
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 10000
+          minimum: 1
+          default: 1
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ledger'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: recordPayment
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /organiser/tours/{tourId}/publish:
     post:
       operationId: publishTour
@@ -1674,6 +1907,7 @@ paths:
           - needsRoomMate
           - needsFlight
           - unpaid
+          - refundDue
           type: string
           minLength: 1
         description: The default is all that are not cancelled.
@@ -1810,6 +2044,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/OrganiserTour'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organiser/tours/{tourId}/supplier-lists:
+    get:
+      operationId: getOrganiserSupplierLists
+      description: The base of every route under `/organiser`.
+      parameters:
+      - in: path
+        name: tourId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organiser
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupplierLists'
           description: ''
         4XX:
           description: The request was refused.
@@ -3124,6 +3392,60 @@ paths:
                 $ref: '#/components/schemas/ApiError'
 components:
   schemas:
+    Announcement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        authorName:
+          type: string
+      required:
+      - authorName
+      - createdAt
+      - id
+      - text
+    AnnouncementInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Made by the client, so that a retry sends one message.
+        text:
+          type: string
+          minLength: 1
+          maxLength: 5000
+      required:
+      - id
+      - text
+    AnnouncementPage:
+      type: object
+      properties:
+        nextPage:
+          type: integer
+          nullable: true
+          description: Null on the last page.
+        tour:
+          $ref: '#/components/schemas/TourHeading'
+        recipientCount:
+          type: integer
+          description: The registered and waitlisted golfers.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Announcement'
+          description: Newest first.
+      required:
+      - nextPage
+      - recipientCount
+      - results
+      - tour
     ApiError:
       type: object
       properties:
@@ -3395,6 +3717,63 @@ components:
       - golfer
       - isMe
       - phone
+    CourseOrder:
+      type: object
+      properties:
+        stop:
+          $ref: '#/components/schemas/Stop'
+        golferCount:
+          type: integer
+        counts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ItemCount'
+      required:
+      - counts
+      - golferCount
+      - stop
+    Dashboard:
+      type: object
+      description: Each `...Count` is the length of the registration list under the
+        filter of the same name.
+      properties:
+        counts:
+          $ref: '#/components/schemas/RegistrationCounts'
+        placesLeft:
+          type: integer
+          nullable: true
+        needsSeatCount:
+          type: integer
+        needsRoomMateCount:
+          type: integer
+        needsFlightCount:
+          type: integer
+        unpaidCount:
+          type: integer
+        refundDueCount:
+          type: integer
+        paidAmount:
+          type: integer
+        unpaidAmount:
+          type: integer
+        refundDueAmount:
+          type: integer
+        courseOrders:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseOrder'
+      required:
+      - counts
+      - courseOrders
+      - needsFlightCount
+      - needsRoomMateCount
+      - needsSeatCount
+      - paidAmount
+      - placesLeft
+      - refundDueAmount
+      - refundDueCount
+      - unpaidAmount
+      - unpaidCount
     DrawChange:
       type: object
       properties:
@@ -3603,6 +3982,19 @@ components:
       - handicap
       - id
       - name
+    GolferAccount:
+      type: object
+      properties:
+        name:
+          type: string
+        paidAmount:
+          type: integer
+        balanceAmount:
+          type: integer
+      required:
+      - balanceAmount
+      - name
+      - paidAmount
     GolferInputRequest:
       type: object
       properties:
@@ -3950,6 +4342,7 @@ components:
       type: string
     InvoicePayment:
       type: object
+      description: An entry as its payer sees it.
       properties:
         id:
           type: string
@@ -3977,6 +4370,61 @@ components:
       - method
       - reference
       - voidedAt
+    ItemCount:
+      type: object
+      properties:
+        name:
+          type: string
+        count:
+          type: integer
+      required:
+      - count
+      - name
+    Ledger:
+      type: object
+      properties:
+        nextPage:
+          type: integer
+          nullable: true
+          description: Null on the last page.
+        tour:
+          $ref: '#/components/schemas/TourHeading'
+        account:
+          allOf:
+          - $ref: '#/components/schemas/GolferAccount'
+          nullable: true
+          description: Null without `userId`.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+      required:
+      - account
+      - nextPage
+      - results
+      - tour
+    ListRow:
+      type: object
+      properties:
+        title:
+          type: string
+        detail:
+          type: string
+      required:
+      - detail
+      - title
+    ListSection:
+      type: object
+      properties:
+        title:
+          type: string
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListRow'
+      required:
+      - rows
+      - title
     MatchOption:
       type: object
       description: A car or flight that the viewer can ask to join, or a golfer whom
@@ -4680,6 +5128,88 @@ components:
         registrationClosesAt:
           type: string
           format: date-time
+    Payment:
+      type: object
+      description: An entry as the organisers see it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/PaymentKind'
+        amount:
+          type: integer
+        date:
+          type: string
+          format: date
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        reference:
+          type: string
+        voidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        userId:
+          type: string
+          format: uuid
+        golferName:
+          type: string
+        golferPhone:
+          type: string
+        recordedByName:
+          type: string
+        voidedByName:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - amount
+      - createdAt
+      - date
+      - golferName
+      - golferPhone
+      - id
+      - kind
+      - method
+      - recordedByName
+      - reference
+      - userId
+      - voidedAt
+      - voidedByName
+    PaymentInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Made by the client, so that a retry records one entry.
+        userId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/PaymentKind'
+        amount:
+          type: integer
+          maximum: 10000000
+          minimum: 1
+        date:
+          type: string
+          format: date
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        reference:
+          type: string
+          maxLength: 100
+      required:
+      - amount
+      - date
+      - id
+      - kind
+      - method
+      - userId
     PaymentKind:
       enum:
       - payment
@@ -5362,6 +5892,50 @@ components:
       - createdAt
       - id
       - text
+    SupplierList:
+      type: object
+      properties:
+        title:
+          type: string
+        subtitle:
+          type: string
+        counts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ItemCount'
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListSection'
+        shareText:
+          type: string
+      required:
+      - counts
+      - sections
+      - shareText
+      - subtitle
+      - title
+    SupplierLists:
+      type: object
+      properties:
+        tour:
+          $ref: '#/components/schemas/TourHeading'
+        golferCount:
+          type: integer
+        courses:
+          type: array
+          items:
+            $ref: '#/components/schemas/SupplierList'
+        rooming:
+          $ref: '#/components/schemas/SupplierList'
+        transport:
+          $ref: '#/components/schemas/SupplierList'
+      required:
+      - courses
+      - golferCount
+      - rooming
+      - tour
+      - transport
     TeeSheet:
       type: object
       properties:

@@ -134,6 +134,15 @@ PLAY_STORE_URL = env.str("PLAY_STORE_URL", "")
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_BEAT_SCHEDULE = {
+    "send-deadline-reminders": {
+        "task": "apps.announcements.tasks.send_deadline_reminders",
+        "schedule": crontab(minute=0),
+    },
+    # Repeated through the day, so that an outage in the morning loses no reminder.
+    "send-departure-reminders": {
+        "task": "apps.announcements.tasks.send_departure_reminders",
+        "schedule": crontab(hour="9-20", minute=0),
+    },
     "purge-expired-credentials": {
         "task": "apps.accounts.tasks.purge_expired_credentials",
         "schedule": crontab(hour=3, minute=0),

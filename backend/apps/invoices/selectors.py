@@ -1,21 +1,13 @@
-from collections import defaultdict
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from uuid import UUID
 
 from apps.carpools.selectors import load_carpools
 from apps.invoices.calculation import Invoice, calculate_invoice
-from apps.payments.models import Payment
+from apps.payments.selectors import load_payments
 from apps.registrations.models import Registration, RegistrationStatus, StopChoice
 from apps.registrations.selectors import load_stop_choices
 from apps.rooms.selectors import load_room_occupants
 from apps.tours.models import Tour
-
-
-def load_payments(*, tour_id: UUID, user_ids: Iterable[UUID]) -> defaultdict[UUID, list[Payment]]:
-    payments_by_user_id = defaultdict(list)
-    for payment in Payment.objects.filter(tour_id=tour_id, user_id__in=user_ids):
-        payments_by_user_id[payment.user_id].append(payment)
-    return payments_by_user_id
 
 
 def build_invoices(

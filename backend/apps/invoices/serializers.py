@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from apps.invoices.calculation import InvoiceLineKind
-from apps.payments.models import PaymentKind, PaymentMethod
+from apps.payments.serializers import InvoicePaymentSerializer
 
 
 class InvoiceItemSerializer(serializers.Serializer):
@@ -16,16 +16,6 @@ class InvoiceLineSerializer(serializers.Serializer):
     note = serializers.CharField()
     stop_id = serializers.UUIDField(allow_null=True)
     items = InvoiceItemSerializer(many=True)
-
-
-class InvoicePaymentSerializer(serializers.Serializer):
-    id = serializers.UUIDField()
-    kind = serializers.ChoiceField(PaymentKind.choices)
-    amount = serializers.IntegerField()
-    date = serializers.DateField()
-    method = serializers.ChoiceField(PaymentMethod.choices)
-    reference = serializers.CharField()
-    voided_at = serializers.DateTimeField(allow_null=True)
 
 
 class InvoiceSerializer(serializers.Serializer):

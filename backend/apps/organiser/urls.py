@@ -2,7 +2,16 @@
 
 from django.urls import include, path
 
-from apps.organiser.views import exports, golfers, registrations, tee_sheets, tours
+from apps.organiser.views import (
+    announcements,
+    exports,
+    golfers,
+    payments,
+    registrations,
+    reports,
+    tee_sheets,
+    tours,
+)
 
 golfer_urlpatterns = [
     path("registration", golfers.GolferRegistrationView.as_view()),
@@ -36,5 +45,10 @@ urlpatterns = [
     path("tours/<uuid:tour_id>/tee-sheets/<uuid:stop_id>/times", tee_sheets.TeeTimesView.as_view()),
     path("tours/<uuid:tour_id>/tee-sheets/<uuid:stop_id>/golfer-moves", tee_sheets.GolferMovesView.as_view()),
     path("tours/<uuid:tour_id>/tee-sheets/<uuid:stop_id>/flight-moves", tee_sheets.FlightMoveView.as_view()),
+    path("tours/<uuid:tour_id>/dashboard", reports.DashboardView.as_view()),
+    path("tours/<uuid:tour_id>/supplier-lists", reports.SupplierListsView.as_view()),
+    path("tours/<uuid:tour_id>/announcements", announcements.AnnouncementListView.as_view()),
+    path("tours/<uuid:tour_id>/payments", payments.PaymentListView.as_view()),
+    path("payments/<uuid:payment_id>/void", payments.VoidPaymentView.as_view()),
     path("registrations/<uuid:registration_id>", registrations.RegistrationDetailView.as_view()),
 ]

@@ -46,3 +46,11 @@ class Payment(BaseModel):
         if self.voided_at is not None:
             return 0
         return -self.amount if self.kind == PaymentKind.REFUND else self.amount
+
+    @property
+    def golfer_name(self) -> str:
+        return self.payer_name or self.user.name
+
+    @property
+    def golfer_phone(self) -> str:
+        return self.payer_phone or self.user.phone

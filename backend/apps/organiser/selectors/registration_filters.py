@@ -1,5 +1,7 @@
 """The subsets of a tour's registrations that the list shows and the dashboard counts."""
 
+from collections.abc import Callable
+
 from django.db import models
 from django.db.models import Exists, OuterRef, QuerySet
 
@@ -22,6 +24,7 @@ class RegistrationFilter(models.TextChoices):
     NEEDS_ROOM_MATE = "needsRoomMate"
     NEEDS_FLIGHT = "needsFlight"
     UNPAID = "unpaid"
+    REFUND_DUE = "refundDue"
 
 
 def select_filtered_registrations(
@@ -38,7 +41,9 @@ def select_filtered_registrations(
         case RegistrationFilter.NEEDS_FLIGHT:
             return select_registrations_without_flight(tour=tour)
         case RegistrationFilter.UNPAID:
-            return select_unpaid_registrations(tour=tour)
+            return select_registrations_by_balance(tour=tour, is_match=lambda balance: balance > 0)
+        case RegistrationFilter.REFUND_DUE:
+            return select_registrations_by_balance(tour=tour, is_match=lambda balance: balance < 0)
         case _:
             return tour.registrations.filter(status=registration_filter)
 
@@ -62,11 +67,20 @@ def select_registrations_without_flight(*, tour: Tour) -> QuerySet[Registration]
     return select_participants().filter(Exists(choices_without_flight), tour=tour)
 
 
-def select_unpaid_registrations(*, tour: Tour) -> QuerySet[Registration]:
-    registrations = select_participants().filter(tour=tour)
-    invoices = build_invoices(tour=tour, registrations=list(registrations))
-    return registrations.filter(
+def select_newest_registrations(*, tour: Tour) -> QuerySet[Registration]:
+    """Return one registration per golfer: the one whose invoice holds their payments."""
+    newer_registrations = tour.registrations.filter(
+        user=OuterRef("user"), created_at__gt=OuterRef("created_at")
+    )
+    return tour.registrations.filter(~Exists(newer_registrations))
+
+
+def select_registrations_by_balance(*, tour: Tour, is_match: Callable[[int], bool]) -> QuerySet[Registration]:
+    invoices = build_invoices(tour=tour, registrations=list(select_newest_registrations(tour=tour)))
+    return tour.registrations.filter(
         id__in=[
-            registration_id for registration_id, invoice in invoices.items() if invoice.balance_amount > 0
+            registration_id
+            for registration_id, invoice in invoices.items()
+            if is_match(invoice.balance_amount)
         ]
     )

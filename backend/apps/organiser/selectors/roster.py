@@ -9,7 +9,7 @@ from django.db.models.functions import Lower
 from apps.accounts.models import User
 from apps.flights.selectors import FlightRoster
 from apps.invoices.calculation import Invoice, calculate_invoice
-from apps.invoices.selectors import load_payments
+from apps.payments.selectors import load_payments
 from apps.registrations.models import Registration, RegistrationStatus, StopChoice
 from apps.registrations.selectors import load_stop_choices, select_waitlist
 from apps.tours.models import Stop, Tour

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from apps.announcements.models import Announcement
 from apps.invoices.calculation import calculate_invoice
-from apps.invoices.selectors import load_payments
+from apps.payments.selectors import load_payments
 from apps.registrations.selectors import get_registration, get_waitlist_position, load_stop_choices
 from apps.tours.models import Tour
 from apps.workflows.selectors.arrangements import load_arrangements

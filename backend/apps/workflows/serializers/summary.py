@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from apps.announcements.serializers import SummaryAnnouncementSerializer
 from apps.tours.serializers import TourSerializer
 from apps.workflows.serializers.companions import (
     MyCarSerializer,
@@ -8,12 +9,6 @@ from apps.workflows.serializers.companions import (
     MyRoomSerializer,
 )
 from apps.workflows.serializers.registrations import RegistrationSerializer
-
-
-class SummaryAnnouncementSerializer(serializers.Serializer):
-    id = serializers.UUIDField()
-    text = serializers.CharField()
-    created_at = serializers.DateTimeField()
 
 
 class SummarySerializer(serializers.Serializer):

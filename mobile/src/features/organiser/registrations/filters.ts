@@ -7,6 +7,7 @@ export const FILTERS: Record<RegistrationFilter, { label: string; emptyTitle: st
   draft: { label: 'Drafts', emptyTitle: 'No unfinished drafts' },
   waitlisted: { label: 'Waitlist', emptyTitle: 'Nobody is waiting' },
   unpaid: { label: 'Unpaid', emptyTitle: 'Nobody owes anything' },
+  refundDue: { label: 'Refund due', emptyTitle: 'Nobody is owed a refund' },
   needsSeat: { label: 'Need a seat', emptyTitle: 'Nobody needs a seat' },
   needsRoomMate: { label: 'Need a room-mate', emptyTitle: 'Nobody needs a room-mate' },
   needsFlight: { label: 'Need a flight', emptyTitle: 'Everyone has a flight' },

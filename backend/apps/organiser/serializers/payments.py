@@ -1,0 +1,21 @@
+from rest_framework import serializers
+
+from apps.organiser.pagination import PageQuerySerializer, PageSerializer
+from apps.payments.serializers import PaymentSerializer
+from apps.tours.serializers import TourHeadingSerializer
+
+
+class LedgerQuerySerializer(PageQuerySerializer):
+    user_id = serializers.UUIDField(required=False)
+
+
+class GolferAccountSerializer(serializers.Serializer):
+    name = serializers.CharField()
+    paid_amount = serializers.IntegerField(source="invoice.paid_amount")
+    balance_amount = serializers.IntegerField(source="invoice.balance_amount")
+
+
+class LedgerSerializer(PageSerializer):
+    tour = TourHeadingSerializer()
+    account = GolferAccountSerializer(allow_null=True, help_text="Null without `userId`.")
+    results = PaymentSerializer(many=True)
