@@ -7,6 +7,8 @@ import { selectUser } from '@/lib/session/sessionSlice';
 import { CurrentUserContext } from '@/lib/session/useCurrentUser';
 import { useUserRefresh } from '@/lib/session/useUserRefresh';
 import { useAppSelector } from '@/lib/store/hooks';
+import { RefusalNotice } from '@/lib/sync/RefusalNotice';
+import { useSync } from '@/lib/sync/useSync';
 
 import { useStackOptions } from './useStackOptions';
 
@@ -15,6 +17,7 @@ function SignedInStack() {
   useUserRefresh();
   useLiveUpdates();
   usePush();
+  useSync();
   useDeferredInvite();
 
   return <Stack screenOptions={useStackOptions()} />;
@@ -27,6 +30,7 @@ export function SignedInLayout() {
   return (
     <CurrentUserContext value={user}>
       <SignedInStack />
+      <RefusalNotice />
     </CurrentUserContext>
   );
 }

@@ -4,6 +4,8 @@ import { persistStore, type Persistor } from 'redux-persist';
 import { api } from '@/lib/api/generated';
 import { createHttpClient } from '@/lib/api/httpClient';
 import type { Services } from '@/lib/services/types';
+import { cacheRegistrationResponses } from '@/lib/sync/registrationCache';
+import { createReplayScheduler } from '@/lib/sync/replayScheduler';
 
 import { resetCacheOnSessionChange } from './apiCache';
 import { createRootReducer } from './rootReducer';
@@ -24,7 +26,12 @@ export function createAppStore(services: Services) {
         // Both development checks walk the whole response cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware, resetCacheOnSessionChange),
+      }).concat(
+        api.middleware,
+        resetCacheOnSessionChange,
+        cacheRegistrationResponses,
+        createReplayScheduler(),
+      ),
   });
   const persistor: Persistor = persistStore(store);
 

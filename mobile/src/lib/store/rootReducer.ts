@@ -6,6 +6,8 @@ import {
 } from '@/features/groups/invite/deferredInviteSlice';
 import { pushSlice, storedPushSchema } from '@/lib/push/pushSlice';
 import { sessionSlice, storedSessionSchema } from '@/lib/session/sessionSlice';
+import { queueSlice } from '@/lib/sync/queueSlice';
+import { storedQueueSchema } from '@/lib/sync/storedQueue';
 
 import { createApiCacheReducer } from './apiCache';
 import { freshnessSlice } from './freshnessSlice';
@@ -26,6 +28,10 @@ export function createRootReducer() {
       preferencesSlice.reducer,
     ),
     push: persistSlice({ key: 'push', version: 1, schema: storedPushSchema }, pushSlice.reducer),
+    queue: persistSlice(
+      { key: 'queue', version: 1, schema: storedQueueSchema, whitelist: ['edits', 'refusals'] },
+      queueSlice.reducer,
+    ),
     session: persistSlice(
       { key: 'session', version: 1, schema: storedSessionSchema },
       sessionSlice.reducer,

@@ -1,0 +1,40 @@
+import { Banner, Button, FooterNote, playSuccessHaptic } from '@/components';
+import { toRequestError } from '@/lib/api/errors';
+import { useSubmitRegistrationMutation, type Tour } from '@/lib/api/generated';
+import { useIsOnline } from '@/lib/store/useIsOnline';
+import type { SaveStatus } from '@/lib/sync/selectors';
+
+interface SubmitFooterProps {
+  tour: Tour;
+  saveStatus: SaveStatus;
+  /** The first missing or invalid choice. */
+  choiceError: string | undefined;
+}
+
+export function SubmitFooter({ tour, saveStatus, choiceError }: SubmitFooterProps) {
+  const isOnline = useIsOnline();
+  const [submitRegistration, { error }] = useSubmitRegistrationMutation();
+
+  function getDisabledReason(): string | undefined {
+    if (tour.status !== 'open') return 'This registration was not submitted in time';
+    if (!isOnline) return 'Connect to the internet to submit';
+    if (saveStatus === 'local') return 'You can submit once your choices reach Karwan';
+    if (saveStatus === 'saving') return 'Saving your choices…';
+    return choiceError;
+  }
+
+  async function handleSubmit(): Promise<void> {
+    const result = await submitRegistration({ tourId: tour.id });
+    if (!result.error) playSuccessHaptic();
+  }
+
+  const disabledReason = getDisabledReason();
+
+  return (
+    <>
+      {error && !disabledReason && <Banner tone="danger" message={toRequestError(error).message} />}
+      <Button label="Submit" disabled={!!disabledReason} onPress={handleSubmit} />
+      <FooterNote text={disabledReason ?? 'You can edit until registration closes'} />
+    </>
+  );
+}

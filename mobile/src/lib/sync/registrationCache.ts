@@ -1,0 +1,55 @@
+import { isAnyOf, type Middleware, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+
+import { api, type Registration, type Summary } from '@/lib/api/generated';
+import { selectUser } from '@/lib/session/sessionSlice';
+import { serverDataChanged } from '@/lib/store/freshnessSlice';
+import type { AppThunk, RootState, ThunkExtra } from '@/lib/store/types';
+
+const { getSummary, getTour, startRegistration, submitRegistration, updateRegistration } =
+  api.endpoints;
+
+const isRegistrationResponse = isAnyOf(
+  startRegistration.matchFulfilled,
+  updateRegistration.matchFulfilled,
+  submitRegistration.matchFulfilled,
+);
+
+/** Returns the summary around `registration`, or undefined when the cache lacks its other parts. */
+function selectSummaryWith(state: RootState, registration: Registration): Summary | undefined {
+  const { tourId } = registration;
+  const summary = getSummary.select({ tourId })(state).data;
+  if (summary?.registration.id === registration.id) return { ...summary, registration };
+
+  // A new draft has no arrangements, so the wizard can open without another request.
+  const tour = getTour.select({ tourId })(state).data;
+  if (!tour || registration.status !== 'draft') return undefined;
+  return { tour, registration, group: null, car: null, room: null, flights: [], announcements: [] };
+}
+
+function cacheRegistration(registration: Registration): AppThunk {
+  return (dispatch, getState) => {
+    // The response can arrive after its user has signed out.
+    if (registration.userId !== selectUser(getState())?.id) return;
+    const arg = { tourId: registration.tourId };
+    const summary = selectSummaryWith(getState(), registration);
+    const isSummaryLoading = getSummary.select(arg)(getState()).isLoading;
+
+    dispatch(
+      api.util.upsertQueryEntries([
+        { endpointName: 'getInvoice', arg, value: registration.invoice },
+      ]),
+    );
+    if (!summary) return;
+    dispatch(api.util.upsertQueryEntries([{ endpointName: 'getSummary', arg, value: summary }]));
+    // An upsert discards the response of a running request, which may predate the write.
+    if (isSummaryLoading) dispatch(serverDataChanged());
+  };
+}
+
+/** Copies the response of each write to a registration into the cached summary and invoice. */
+export const cacheRegistrationResponses: Middleware = (store) => (next) => (action) => {
+  const result = next(action);
+  const dispatch = store.dispatch as ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+  if (isRegistrationResponse(action)) dispatch(cacheRegistration(action.payload));
+  return result;
+};
