@@ -3497,6 +3497,9 @@ components:
         nextShareAmount:
           type: integer
           description: Each share with one more passenger.
+        shareAmountAfterRemoval:
+          type: integer
+          description: Each share with one passenger fewer.
         passengers:
           type: array
           items:
@@ -3509,6 +3512,7 @@ components:
       - nextShareAmount
       - passengers
       - shareAmount
+      - shareAmountAfterRemoval
       - totalCost
     BillEffect:
       type: object

@@ -36,6 +36,10 @@ class Carpool:
         return self.calculate_share_after(occupant_change=1)
 
     @property
+    def share_amount_after_removal(self) -> int:
+        return self.calculate_share_after(occupant_change=-1 if self.passengers else 0)
+
+    @property
     def passengers(self) -> list[User]:
         return [seat.user for seat in self.seats if seat.user_id != self.car.driver_id]
 

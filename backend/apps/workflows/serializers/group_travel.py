@@ -29,6 +29,7 @@ class AssignableCarSerializer(serializers.Serializer):
     free_seat_count = serializers.IntegerField()
     share_amount = serializers.IntegerField()
     next_share_amount = serializers.IntegerField(help_text="Each share with one more passenger.")
+    share_amount_after_removal = serializers.IntegerField(help_text="Each share with one passenger fewer.")
     passengers = GolferSerializer(many=True)
 
 

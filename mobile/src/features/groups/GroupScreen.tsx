@@ -4,11 +4,14 @@ import {
   Badge,
   Button,
   ScreenHeading,
+  SegmentedTabs,
   Skeleton,
   SkeletonCard,
   SkeletonHeading,
   SkeletonRows,
 } from '@/components';
+import { GroupTravelPanel } from '@/features/matches/group/GroupTravelPanel';
+import { PlayTogetherCard } from '@/features/matches/group/PlayTogetherCard';
 import { isRefusal } from '@/lib/api/errors';
 import { useGetGroupQuery, type Group } from '@/lib/api/generated';
 import { QueryScreen } from '@/lib/query/QueryScreen';
@@ -27,14 +30,30 @@ const SKELETON = (
   </Skeleton>
 );
 
+const TABS = [
+  { value: 'members', label: 'Members' },
+  { value: 'cars', label: 'Cars' },
+  { value: 'rooms', label: 'Rooms' },
+] as const;
+
 function GroupContent({ group }: { group: Group }) {
+  const params = useLocalSearchParams<{ tab?: string }>();
+  const tab = TABS.find(({ value }) => value === params.tab)?.value ?? 'members';
+
   return (
     <>
       <ScreenHeading
         title="Your group"
         trailing={<Badge tone="accent" label={`${group.members.length} of ${group.capacity}`} />}
       />
-      <MembersPanel group={group} />
+      <SegmentedTabs
+        options={TABS}
+        value={tab}
+        onChange={(value) => router.setParams({ tab: value })}
+      />
+      {tab === 'members' && <MembersPanel group={group} />}
+      {tab === 'members' && <PlayTogetherCard group={group} />}
+      {tab !== 'members' && <GroupTravelPanel tourId={group.tour.id} tab={tab} />}
     </>
   );
 }

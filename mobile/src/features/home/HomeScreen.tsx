@@ -1,6 +1,7 @@
 import { EmptyState } from '@/components';
 import { InviteCodeButton } from '@/features/groups/invite/InviteCodeButton';
 import { PendingInvitations } from '@/features/groups/invite/PendingInvitations';
+import { SuggestionCarousels } from '@/features/matches/suggestions/SuggestionCarousels';
 import { TourSection } from '@/features/tours/TourListCard';
 import { TourListSkeleton } from '@/features/tours/TourListSkeleton';
 import { hasResumableDraft, hasSubmitted } from '@/features/tours/tourPaths';
@@ -33,6 +34,7 @@ function HomeContent({ home }: { home: Home }) {
     <>
       <PendingInvitations invitations={home.invitations} />
       <TourSection title="Upcoming tours" tours={firstTours} />
+      <SuggestionCarousels suggestions={home.suggestions} />
       <TourSection title="More tours" tours={moreTours} />
       <InviteCodeButton />
     </>

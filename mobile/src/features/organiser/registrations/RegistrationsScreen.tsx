@@ -12,6 +12,7 @@ import {
 } from '@/components';
 import type { RegistrationCounts } from '@/lib/api/generated';
 import { QueryListScreen } from '@/lib/query/QueryListScreen';
+import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { ExportButton } from '../exports/ExportButton';
 import {
@@ -20,7 +21,6 @@ import {
 } from '../tours/pagedQueries';
 import { FILTER_NAMES, FILTERS, type RegistrationFilter } from './filters';
 import { RegistrationListRow } from './RegistrationListRow';
-import { useDebouncedValue } from './useDebouncedValue';
 
 const SEARCH_DELAY_MS = 250;
 

@@ -1,0 +1,1 @@
+export { BoardSearchScreen as default } from '@/features/matches/board/BoardSearchScreen';
