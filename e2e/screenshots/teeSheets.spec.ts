@@ -79,6 +79,10 @@ test('moves', async ({ page }) => {
   await expect(getButton(page, 'Publish')).toBeVisible();
   await captureScreen(page, 'drawn');
 
+  await page.context().setOffline(true);
+  await captureScreen(page, 'drawn-offline');
+  await page.context().setOffline(false);
+
   await getButton(page, /7:00 am flight/).click();
   await captureScreen(page, 'flight-selected');
 

@@ -35,19 +35,19 @@ export function StopHeading({ sheet, badge }: { sheet: TeeSheet; badge?: BadgePr
 
   return (
     <View className="gap-0.5">
+      <Text role="heading" variant="heading">
+        {sheet.courseName}
+      </Text>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <Text role="heading" variant="heading" className="shrink">
-          {sheet.courseName}
+        <Text variant="secondary" className="shrink">
+          {joinDetails(
+            formatDate(sheet.date),
+            sheet.flights.length > 0 && formatCount(sheet.flights.length, 'flight'),
+            unplacedCount > 0 && `${unplacedCount} to place`,
+          )}
         </Text>
         {badge && <Badge {...badge} />}
       </View>
-      <Text variant="secondary">
-        {joinDetails(
-          formatDate(sheet.date),
-          sheet.flights.length > 0 && formatCount(sheet.flights.length, 'flight'),
-          unplacedCount > 0 && `${unplacedCount} without a flight`,
-        )}
-      </Text>
     </View>
   );
 }
