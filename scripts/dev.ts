@@ -25,7 +25,7 @@ const { result } = concurrently(
     },
   ],
   // Raw output keeps Expo's QR code and keyboard commands.
-  { raw: true, killOthersOn: ['success', 'failure'] },
+  { raw: true, killOthersOn: ['success', 'failure'], successCondition: 'first' },
 );
 
 result.catch(() => {

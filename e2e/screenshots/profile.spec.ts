@@ -1,6 +1,6 @@
 import { callApi, createGolfer, createOrganiser } from '../support/api';
 import { expect, openApp, test } from '../support/app';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, failRequests } from '../support/screenshots';
 
 test('profile setup', async ({ page }) => {
   await openApp(page, await createGolfer({ name: '' }));
@@ -59,6 +59,27 @@ test('profile with long and Urdu names, offline', async ({ page }) => {
   await expect(page.getByText('Begum Shahnaz')).toBeVisible();
   await page.context().setOffline(true);
   await captureScreen(page, 'profile-offline');
+});
+
+test('sign-out with unsynced edits', async ({ page }) => {
+  const golfer = await createGolfer({ name: 'Ayesha Khan' });
+  const edit = {
+    id: 'edit',
+    userId: golfer.user.id,
+    tourId: 'tour',
+    tourTitle: 'Margalla Spring Tour',
+    description: 'Room',
+    changes: { roomType: 'shared' },
+  };
+  const storedQueue = JSON.stringify({ edits: JSON.stringify([edit]), _persist: '{"version":1}' });
+  await failRequests(page);
+  await openApp(page, golfer, '/metadata.json');
+  await page.evaluate((value) => localStorage.setItem('persist:queue', value), storedQueue);
+  await page.goto('/profile');
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('Some changes have not been sent')).toBeVisible();
+  await captureScreen(page, 'sign-out-unsynced');
 });
 
 test('unknown link', async ({ page }) => {

@@ -1,7 +1,9 @@
 import { buildUser } from '@dev/api/fixtures/accounts';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { editQueued } from '@/lib/sync/queueSlice';
 
 async function pressButton(name: string) {
   await userEvent.press(screen.getByRole('button', { name }));
@@ -60,6 +62,23 @@ test('signing out works offline', async () => {
   await signOut();
 
   expect(screen).toHavePathname('/sign-in');
+});
+
+test('signing out warns about unsynced edits', async () => {
+  const app = await renderApp({ path: '/profile', isOnline: false });
+  const edit = {
+    userId: buildUser().id,
+    tourId: 'tour',
+    tourTitle: 'Margalla Spring Tour',
+    description: 'Room',
+    changes: { roomType: 'shared' as const },
+  };
+  act(() => void app.store.dispatch(editQueued(edit)));
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText('Some changes have not been sent')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Sign out and lose changes' })).toBeOnTheScreen();
 });
 
 test('signing out leaves nothing of the user in storage', async () => {
