@@ -1,6 +1,5 @@
 import datetime
 
-
 from django.utils import timezone
 from rest_framework import serializers
 
