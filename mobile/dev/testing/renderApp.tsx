@@ -28,7 +28,7 @@ interface RenderAppOptions {
   /** The default has no token, so that no request saves one. */
   push?: FakePushService;
   services?: Partial<Services>;
-  /** Replaces the real routes, for testing a component that has no route of its own. */
+  /** Further routes by path, for testing a component that has no route of its own. */
   routes?: Record<string, () => ReactElement | null>;
 }
 

@@ -26,8 +26,9 @@ function describeLeaving(group: Group, userId: string): string {
     .map(getMemberName);
   if (otherNames.length === 0) return 'The group ends, and its link and invitations stop working.';
 
-  const notice = `${formatList(otherNames)} will be told.`;
-  return group.leaderId === userId ? `${notice} ${otherNames[0]} becomes the leader.` : notice;
+  return group.leaderId === userId
+    ? `${otherNames[0]} becomes the leader, and everyone in the group will be told.`
+    : `${formatList(otherNames)} will be told.`;
 }
 
 function LeaveGroupSheet({ group, onClose }: GroupSheetProps) {

@@ -9,7 +9,7 @@ import {
 } from '@/lib/api/generated';
 import { formatTime, joinDetails } from '@/lib/formatting';
 
-import { getNotificationHref } from './getNotificationHref';
+import { getNotificationHref, isConnectTab } from './getNotificationHref';
 
 const APPEARANCES: Record<NotificationType, { label: string; icon: IconName; tone: Tone }> = {
   invite: { label: 'Invitation', icon: 'mail-open-outline', tone: 'accent' },
@@ -36,7 +36,10 @@ export function NotificationCard({ notification }: { notification: Notification 
   function openSubject() {
     // The screen opens offline too; the notification then stays unread.
     if (!read) void markRead({ notificationId: id });
-    router.navigate(getNotificationHref(notification));
+    const href = getNotificationHref(notification);
+    // The tabs are already underneath this screen, and pushing them would mount a second copy.
+    if (isConnectTab(notification.screen)) router.dismissTo(href);
+    else router.push(href);
   }
 
   return (

@@ -22,7 +22,9 @@ import { PushBanner } from './PushBanner';
 
 const SKELETON = (
   <Skeleton>
-    <SkeletonRows rowCount={4} />
+    {[1, 2, 3, 4].map((key) => (
+      <SkeletonRows key={key} rowCount={1} />
+    ))}
   </Skeleton>
 );
 

@@ -1,9 +1,15 @@
 import type { Href } from 'expo-router';
 
-import type { Notification } from '@/lib/api/generated';
+import type { Notification, NotificationScreen } from '@/lib/api/generated';
+
+export function isConnectTab(screen: NotificationScreen) {
+  return screen === 'carpool' || screen === 'flights' || screen === 'rooms';
+}
 
 /** Returns the screen of the notification's subject. That screen says so when the subject is gone. */
 export function getNotificationHref({ screen, tourId, refId }: Notification): Href {
+  if (isConnectTab(screen)) return `/connect?tourId=${tourId}&tab=${screen}`;
+
   switch (screen) {
     case 'tour':
       return `/tours/${tourId}`;
@@ -15,10 +21,6 @@ export function getNotificationHref({ screen, tourId, refId }: Notification): Hr
       return `/tours/${tourId}/register`;
     case 'invite':
       return `/join/${refId}`;
-    case 'carpool':
-    case 'flights':
-    case 'rooms':
-      return `/connect?tourId=${tourId}&tab=${screen}`;
     case 'organiserRegistration':
       return `/organiser/tours/${tourId}/registrations/${refId}`;
   }

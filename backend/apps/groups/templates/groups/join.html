@@ -11,7 +11,7 @@
   <section class="card">
     <p><strong><bdi>{{ leader_name }}</bdi></strong> invites you to</p>
     <h1>{{ tour.title }}</h1>
-    <p class="secondary">{{ dates }} · {{ invite.member_count }} of {{ invite.capacity }} places taken</p>
+    <p class="secondary">{{ dates }}<br />{{ invite.member_count }} of {{ invite.capacity }} places taken</p>
     {% if invite.is_full %}
       <p><strong>This group is full.</strong> If the leader added your number, a place is held for you.</p>
     {% endif %}
@@ -20,6 +20,6 @@
   <section class="card">
     <h2 class="label">Invite code</h2>
     <p class="code">{{ code|slice:":4" }} {{ code|slice:"4:" }}</p>
-    <p class="secondary">New to Karwan? Install the app, sign in, and enter this code on Home.</p>
+    <p class="secondary">New to Karwan? Install the app, then open this link again or enter the code on Home.</p>
   </section>
 {% endblock %}

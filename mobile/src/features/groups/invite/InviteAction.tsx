@@ -26,7 +26,9 @@ function useInviteAction({ invite, user }: InviteActionProps): Action {
 
   if (!user?.isProfileComplete) {
     return {
-      note: user ? 'You finish your profile first.' : 'You sign in with your mobile number first.',
+      note: user
+        ? 'We will ask for your profile first.'
+        : 'We will ask for your mobile number first.',
       label: 'Join',
       onPress: () => openFirstScreen(user),
     };
@@ -50,9 +52,7 @@ function useInviteAction({ invite, user }: InviteActionProps): Action {
       };
     default:
       return {
-        note: isOnline
-          ? 'You make your own choices and pay your own way.'
-          : 'You need a connection to join.',
+        note: isOnline ? 'You can leave the group at any time.' : 'You need a connection to join.',
         label: 'Join',
         disabled: !isOnline,
         onPress: async () => {

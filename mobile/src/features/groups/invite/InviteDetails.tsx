@@ -1,4 +1,4 @@
-import { ListCard, ListRow, ScreenHeading } from '@/components';
+import { IconText, ListCard, ListRow, ScreenHeading, Section } from '@/components';
 import type { Invite } from '@/lib/api/generated';
 import { formatDateRange, formatDateTime } from '@/lib/formatting';
 
@@ -27,6 +27,14 @@ export function InviteDetails({ invite }: { invite: Invite }) {
           subtitle={`Register by ${formatDateTime(tour.registrationClosesAt)}`}
         />
       </ListCard>
+      <Section title="How a group works">
+        <IconText
+          icon="golf-outline"
+          text="You register yourself and choose your own holes and caddy."
+        />
+        <IconText icon="car-outline" text="The leader can arrange cars and rooms for everyone." />
+        <IconText icon="call-outline" text="Members see each other’s mobile numbers." />
+      </Section>
     </>
   );
 }

@@ -103,6 +103,15 @@ test('says that an invalid invite is no longer valid', async () => {
   expect(await screen.findByRole('heading', { name: 'Invite no longer valid' })).toBeOnTheScreen();
 });
 
+test('shows the invite after the stored token was refused', async () => {
+  const refuseOnce = jest.fn(getInvite).mockImplementationOnce(() => {
+    throw createApiError(401, { message: 'Your session has ended.' });
+  });
+  await renderApp({ path, handlers: { getInvite: refuseOnce } });
+
+  expect(await screen.findByText('We will ask for your mobile number first.')).toBeOnTheScreen();
+});
+
 describe('opened signed out', () => {
   test('returns after sign-in', async () => {
     const app = await renderApp({ path, user: null, handlers: { getInvite } });

@@ -45,7 +45,8 @@ export function MemberRow({ group, member }: { group: Group; member: GroupMember
   const rowProps = {
     title: name,
     subtitle: describeMember(member, isSelf),
-    onPress: isSelf ? undefined : () => setOpenSheet('menu'),
+    // A member of a finished tour who deleted their account has no number.
+    onPress: isSelf || !member.phone ? undefined : () => setOpenSheet('menu'),
   };
   const sheetProps = { group, member, onClose: () => setOpenSheet(null) };
 

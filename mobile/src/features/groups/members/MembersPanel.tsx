@@ -22,10 +22,11 @@ function InviteSection({ group }: { group: Group }) {
   if (listJoinedMembers(group).length === group.capacity) {
     return <Banner tone="success" title="Your group is complete" message="Everyone has joined." />;
   }
-  if (group.leaderId !== user.id) {
-    return <Banner tone="neutral" message="To bring a friend, ask your leader to invite them." />;
+  if (group.leaderId === user.id) return <InviteCard group={group} />;
+  if (group.members.length === group.capacity) {
+    return <Banner tone="neutral" message="Every place is taken or held for an invited friend." />;
   }
-  return <InviteCard group={group} />;
+  return <Banner tone="neutral" message="To bring a friend, ask your leader to invite them." />;
 }
 
 export function MembersPanel({ group }: { group: Group }) {
