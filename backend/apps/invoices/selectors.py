@@ -5,7 +5,11 @@ from apps.carpools.selectors import load_carpools
 from apps.invoices.calculation import Invoice, calculate_invoice
 from apps.payments.selectors import load_payments
 from apps.registrations.models import Registration, RegistrationStatus, StopChoice
-from apps.registrations.selectors import load_stop_choices
+from apps.registrations.selectors import (
+    load_stop_choices,
+    load_tour_stop_choices,
+    select_newest_registrations,
+)
 from apps.rooms.selectors import load_room_occupants
 from apps.tours.models import Tour
 
@@ -48,3 +52,12 @@ def build_invoices(
 
 def build_invoice(*, registration: Registration) -> Invoice:
     return build_invoices(tour=registration.tour, registrations=[registration])[registration.id]
+
+
+def build_tour_invoices(*, tour: Tour) -> dict[UUID, Invoice]:
+    """Return the invoice of every golfer of `tour`, by the id of their newest registration."""
+    return build_invoices(
+        tour=tour,
+        registrations=list(select_newest_registrations(tour=tour)),
+        choices_by_registration_id=load_tour_stop_choices(tour=tour),
+    )

@@ -1,8 +1,9 @@
 from collections import defaultdict
 from collections.abc import Iterable
+from functools import cache
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Exists, OuterRef, QuerySet
 
 from apps.common.errors import ConflictError, NotFoundError
 from apps.registrations.models import Registration, RegistrationStatus, StopChoice
@@ -17,6 +18,14 @@ def select_active_registrations() -> QuerySet[Registration]:
 def select_participants() -> QuerySet[Registration]:
     """Return the registrations that hold a place, and therefore take part in matches."""
     return Registration.objects.filter(status=RegistrationStatus.SUBMITTED)
+
+
+def select_newest_registrations(*, tour: Tour) -> QuerySet[Registration]:
+    """Return one registration per golfer: the one whose invoice holds their payments."""
+    newer_registrations = tour.registrations.filter(
+        user=OuterRef("user"), created_at__gt=OuterRef("created_at")
+    )
+    return tour.registrations.filter(~Exists(newer_registrations))
 
 
 def get_registration(
@@ -78,3 +87,34 @@ def get_waitlist_position(*, registration: Registration) -> int | None:
         return None
     waitlist = select_waitlist(tour_id=registration.tour_id)
     return waitlist.filter(submitted_at__lte=registration.submitted_at).count()
+
+
+def load_tour_stop_choices(*, tour: Tour) -> defaultdict[UUID, list[StopChoice]]:
+    """Like `load_stop_choices` for a whole tour, for reading only.
+
+    Equal choices share one unsaved instance, because building thousands of models dominates a report's time.
+    """
+    stops = {stop.id: stop for stop in tour.stops.all()}
+    caddy_categories = {category.id: category for category in tour.caddy_categories.all()}
+
+    @cache
+    def build_choice(
+        stop_id: UUID, caddy_category_id: UUID, holes: int, equipment: str, instructions: str
+    ) -> StopChoice:
+        return StopChoice(
+            stop=stops[stop_id],
+            caddy_category=caddy_categories.get(caddy_category_id),
+            holes=holes,
+            equipment=equipment,
+            instructions=instructions,
+        )
+
+    rows = (
+        StopChoice.objects.filter(stop_id__in=stops)
+        .order_by("stop__order")
+        .values_list("registration_id", "stop_id", "caddy_category_id", "holes", "equipment", "instructions")
+    )
+    choices_by_registration_id = defaultdict(list)
+    for registration_id, *values in rows:
+        choices_by_registration_id[registration_id].append(build_choice(*values))
+    return choices_by_registration_id

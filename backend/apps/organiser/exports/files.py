@@ -1,4 +1,3 @@
-
 from apps.organiser.exports.registrations_sheet import build_registrations_sheet
 from apps.organiser.exports.supplier_sheets import build_supplier_sheets
 from apps.organiser.exports.tee_sheet import build_tee_sheet

@@ -6,7 +6,7 @@ from uuid import UUID
 from apps.common.match_requests import RequestStatus
 from apps.registrations.selectors import get_participant
 from apps.workflows.selectors.car_options import list_car_options
-from apps.workflows.selectors.ranking import ListPage, MatchOption, load_group_mate_ids
+from apps.workflows.selectors.ranking import ListPage, MatchOption, load_group_mates
 from apps.workflows.selectors.room_options import list_room_options
 
 
@@ -23,5 +23,5 @@ def list_assignable_cars(*, tour_id: UUID, user_id: UUID, page: AssignmentPage) 
 
 def list_assignable_room_mates(*, tour_id: UUID, user_id: UUID, page: AssignmentPage) -> list[MatchOption]:
     registration = get_participant(tour_id=tour_id, user_id=user_id)
-    group_mate_ids = load_group_mate_ids(user=registration.user, tour_ids=[tour_id])
-    return list_room_options(registrations=[registration], group_mate_ids=group_mate_ids, selection=page)
+    group_mates = load_group_mates(user=registration.user, tour_ids=[tour_id])
+    return list_room_options(registrations=[registration], group_mates=group_mates, selection=page)

@@ -1,9 +1,8 @@
 from dataclasses import dataclass
 
-from apps.invoices.selectors import build_invoices
+from apps.invoices.selectors import build_tour_invoices
 from apps.organiser.selectors.course_orders import CourseOrder, list_course_orders
 from apps.organiser.selectors.registration_filters import (
-    select_newest_registrations,
     select_registrations_without_flight,
     select_registrations_without_room_mate,
     select_registrations_without_seat,
@@ -30,7 +29,7 @@ class Dashboard:
 
 def build_dashboard(*, tour: Tour) -> Dashboard:
     counts = count_registrations_by_status(tour=tour)
-    invoices = build_invoices(tour=tour, registrations=list(select_newest_registrations(tour=tour))).values()
+    invoices = build_tour_invoices(tour=tour).values()
     balances = [invoice.balance_amount for invoice in invoices]
     unpaid_amounts = [balance for balance in balances if balance > 0]
     refund_amounts = [-balance for balance in balances if balance < 0]

@@ -8,9 +8,13 @@ from django.db.models import Exists, OuterRef, QuerySet
 from apps.carpools.models import CarSeat
 from apps.common.match_requests import RequestStatus
 from apps.flights.models import FlightMember
-from apps.invoices.selectors import build_invoices
+from apps.invoices.selectors import build_tour_invoices
 from apps.registrations.models import Registration, RoomType, StopChoice, TransportMode
-from apps.registrations.selectors import select_active_registrations, select_participants
+from apps.registrations.selectors import (
+    select_active_registrations,
+    select_newest_registrations,
+    select_participants,
+)
 from apps.rooms.models import RoomOccupant
 from apps.tours.models import Tour
 
@@ -45,7 +49,7 @@ def select_filtered_registrations(
         case RegistrationFilter.REFUND_DUE:
             return select_registrations_by_balance(tour=tour, is_match=lambda balance: balance < 0)
         case _:
-            return tour.registrations.filter(status=registration_filter)
+            return select_newest_registrations(tour=tour).filter(status=registration_filter)
 
 
 def select_registrations_without_seat(*, tour: Tour) -> QuerySet[Registration]:
@@ -67,16 +71,8 @@ def select_registrations_without_flight(*, tour: Tour) -> QuerySet[Registration]
     return select_participants().filter(Exists(choices_without_flight), tour=tour)
 
 
-def select_newest_registrations(*, tour: Tour) -> QuerySet[Registration]:
-    """Return one registration per golfer: the one whose invoice holds their payments."""
-    newer_registrations = tour.registrations.filter(
-        user=OuterRef("user"), created_at__gt=OuterRef("created_at")
-    )
-    return tour.registrations.filter(~Exists(newer_registrations))
-
-
 def select_registrations_by_balance(*, tour: Tour, is_match: Callable[[int], bool]) -> QuerySet[Registration]:
-    invoices = build_invoices(tour=tour, registrations=list(select_newest_registrations(tour=tour)))
+    invoices = build_tour_invoices(tour=tour)
     return tour.registrations.filter(
         id__in=[
             registration_id

@@ -12,6 +12,7 @@ from apps.organiser.selectors.registration_filters import RegistrationFilter, se
 from apps.organiser.selectors.registration_search import build_search_condition
 from apps.organiser.selectors.roster import RosterEntry, load_roster_entries, load_waitlist_positions
 from apps.registrations.models import Registration, RegistrationStatus
+from apps.registrations.selectors import select_newest_registrations
 from apps.tours.models import Tour
 
 
@@ -52,7 +53,7 @@ def load_registration_page(
 
 
 def count_registrations_by_status(*, tour: Tour) -> dict[str, int]:
-    counts = tour.registrations.values_list("status").annotate(count=Count("*"))
+    counts = select_newest_registrations(tour=tour).values_list("status").annotate(count=Count("*"))
     return dict.fromkeys(RegistrationStatus.values, 0) | dict(counts)
 
 

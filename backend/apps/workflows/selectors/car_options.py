@@ -3,22 +3,21 @@
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from django.db.models import Count, Exists, F, FloatField, OuterRef, Q
-from django.db.models.functions import Cast
+from django.db.models import Count, Exists, F, OuterRef, Q
 
 from apps.carpools.models import Car, CarSeat
-from apps.carpools.selectors import Carpool, select_accepted_seats
+from apps.carpools.selectors import Carpool
 from apps.common.match_requests import RequestStatus
 from apps.registrations.models import Registration, TransportMode
 from apps.registrations.selectors import select_participants
 from apps.workflows.selectors.bill_effects import calculate_joining_effect, calculate_occupancy_effect
 from apps.workflows.selectors.ranking import (
+    GolferProfile,
     MatchOption,
     OptionKind,
     Selection,
+    describe_departure,
     join_reasons,
-    match_departure_city,
-    order_matches_first,
 )
 
 
@@ -26,41 +25,58 @@ def list_car_options(*, registrations: Sequence[Registration], selection: Select
     """Rank by departure city, then by share. `registrations` are one golfer's, on tours without a car."""
     if not registrations:
         return []
-    registration_by_tour_id = {registration.tour_id: registration for registration in registrations}
+    own = {registration.tour_id: registration for registration in registrations}
     own_seats = CarSeat.objects.filter(
         user_id=registrations[0].user_id, status__in=selection.excluded_statuses
     )
     cars = (
-        Car.objects.filter(tour_id__in=registration_by_tour_id, is_cancelled=False)
+        Car.objects.filter(
+            tour_id__in=own, seats__status=RequestStatus.ACCEPTED, driver__name__icontains=selection.search
+        )
         .exclude(id__in=own_seats.values("car_id"))
-        .annotate(occupant_count=Count("seats", filter=Q(seats__status=RequestStatus.ACCEPTED)))
+        .annotate(occupant_count=Count("seats"))
         .filter(occupant_count__lte=F("seats_total"))
-        .select_related("driver")
-        .order_by(
-            order_matches_first(match_departure_city(registrations)),
-            Cast("total_cost", FloatField()) / (F("occupant_count") + 1),
-            "created_at",
+        .values_list(
+            *(
+                "id",
+                "tour_id",
+                "departure_city",
+                "total_cost",
+                "seats_total",
+                "occupant_count",
+                "note",
+                "created_at",
+            ),
+            *("driver_id", "driver__name", "driver__club_name", "driver__handicap"),
+            named=True,
         )
     )
-    options = []
-    for car in selection.select_rows(cars, name_path="driver__name", partition="tour_id"):
-        registration = registration_by_tour_id[car.tour_id]
-        options.append(
-            MatchOption(
-                id=car.id,
-                tour_id=car.tour_id,
-                kind=OptionKind.CAR,
-                golfer=car.driver,
-                reason=describe_departure(city=car.departure_city, own_city=registration.departure_city),
-                car_id=car.id,
-                open_spot_count=car.seats_total + 1 - car.occupant_count,
-                note=car.note,
-                bill_effect=calculate_joining_effect(
-                    registration=registration, total_cost=car.total_cost, occupant_count=car.occupant_count
-                ),
-            )
+    ranked_cars = sorted(
+        cars,
+        key=lambda car: (
+            car.departure_city != own[car.tour_id].departure_city,
+            car.total_cost / (car.occupant_count + 1),
+            car.created_at,
+        ),
+    )
+    return [
+        MatchOption(
+            id=car.id,
+            tour_id=car.tour_id,
+            kind=OptionKind.CAR,
+            golfer=GolferProfile(
+                car.driver_id, car.driver__name, car.driver__club_name, car.driver__handicap
+            ),
+            reason=describe_departure(city=car.departure_city, own_city=own[car.tour_id].departure_city),
+            car_id=car.id,
+            open_spot_count=car.seats_total + 1 - car.occupant_count,
+            note=car.note,
+            bill_effect=calculate_joining_effect(
+                registration=own[car.tour_id], total_cost=car.total_cost, occupant_count=car.occupant_count
+            ),
         )
-    return options
+        for car in selection.select_rows(ranked_cars, get_partition=lambda car: car.tour_id)
+    ]
 
 
 def list_seat_seekers(
@@ -69,42 +85,50 @@ def list_seat_seekers(
     """Rank by departure city. `carpool_by_tour_id` holds the cars of one driver that have a free seat."""
     if not carpool_by_tour_id:
         return []
-    cars = [carpool.car for carpool in carpool_by_tour_id.values()]
-    is_own_seat = Q(tour=OuterRef("tour"), user=OuterRef("user"))
+    cars = {tour_id: carpool.car for tour_id, carpool in carpool_by_tour_id.items()}
+    excluding_seats = CarSeat.objects.filter(
+        Q(status=RequestStatus.ACCEPTED) | Q(car__in=cars.values(), status__in=selection.excluded_statuses),
+        tour=OuterRef("tour"),
+        user=OuterRef("user"),
+    )
     seekers = (
         select_participants()
         .filter(
-            ~Exists(select_accepted_seats().filter(is_own_seat)),
-            ~Exists(
-                CarSeat.objects.filter(is_own_seat, car__in=cars, status__in=selection.excluded_statuses)
-            ),
-            tour_id__in=carpool_by_tour_id,
+            ~Exists(excluding_seats),
+            tour_id__in=cars,
             transport_mode=TransportMode.NEED_SEAT,
+            user__name__icontains=selection.search,
         )
-        .select_related("user")
-        .order_by(order_matches_first(match_departure_city(cars)), "submitted_at")
+        .order_by("submitted_at", "id")
+        .values_list(
+            "tour_id",
+            "departure_city",
+            "user_id",
+            "user__name",
+            "user__club_name",
+            "user__handicap",
+            named=True,
+        )
     )
-    options = []
-    for seeker in selection.select_rows(seekers, name_path="user__name", partition="tour_id"):
-        carpool = carpool_by_tour_id[seeker.tour_id]
-        departure = describe_departure(city=seeker.departure_city, own_city=carpool.car.departure_city)
-        options.append(
-            MatchOption(
-                id=seeker.user_id,
-                tour_id=seeker.tour_id,
-                kind=OptionKind.SEAT_SEEKER,
-                golfer=seeker.user,
-                reason=join_reasons(departure, seeker.user.club_name),
-                car_id=carpool.car.id,
-                bill_effect=calculate_occupancy_effect(carpool=carpool, occupant_change=1),
-            )
+    ranked_seekers = sorted(
+        seekers, key=lambda seeker: seeker.departure_city != cars[seeker.tour_id].departure_city
+    )
+    return [
+        MatchOption(
+            id=seeker.user_id,
+            tour_id=seeker.tour_id,
+            kind=OptionKind.SEAT_SEEKER,
+            golfer=GolferProfile(
+                seeker.user_id, seeker.user__name, seeker.user__club_name, seeker.user__handicap
+            ),
+            reason=join_reasons(
+                describe_departure(city=seeker.departure_city, own_city=cars[seeker.tour_id].departure_city),
+                seeker.user__club_name,
+            ),
+            car_id=cars[seeker.tour_id].id,
+            bill_effect=calculate_occupancy_effect(
+                carpool=carpool_by_tour_id[seeker.tour_id], occupant_change=1
+            ),
         )
-    return options
-
-
-def has_seat_to_offer(*, carpool: Carpool, user_id: UUID) -> bool:
-    return carpool.car.driver_id == user_id and carpool.free_seat_count > 0
-
-
-def describe_departure(*, city: str, own_city: str) -> str:
-    return f"Also from {city}" if city == own_city else f"From {city}"
+        for seeker in selection.select_rows(ranked_seekers, get_partition=lambda seeker: seeker.tour_id)
+    ]

@@ -14,7 +14,7 @@ from apps.workflows.selectors.bill_effects import (
     calculate_occupancy_effect,
 )
 from apps.workflows.selectors.board import Board, PendingRequest
-from apps.workflows.selectors.car_options import has_seat_to_offer, list_car_options, list_seat_seekers
+from apps.workflows.selectors.car_options import list_car_options, list_seat_seekers
 from apps.workflows.selectors.companions import MyCar, build_my_car
 from apps.workflows.selectors.pending_requests import MatchType
 from apps.workflows.selectors.ranking import ListPage
@@ -39,10 +39,11 @@ def build_carpool_board(*, tour_id: UUID, user_id: UUID, page: ListPage) -> Carp
         options = list_car_options(registrations=[registration], selection=page) if is_open else []
         return CarpoolBoard(registration, list_passenger_requests(registration), page, options, my_car=None)
 
-    can_offer = is_open and has_seat_to_offer(carpool=carpool, user_id=user_id)
+    is_driver = carpool.car.driver_id == user_id
+    can_offer = is_open and is_driver and carpool.free_seat_count > 0
     return CarpoolBoard(
         registration=registration,
-        requests=list_driver_requests(carpool) if carpool.car.driver_id == user_id else [],
+        requests=list_driver_requests(carpool) if is_driver else [],
         page=page,
         options=list_seat_seekers(carpool_by_tour_id={tour_id: carpool}, selection=page) if can_offer else [],
         my_car=build_my_car(registration=registration, carpool=carpool),

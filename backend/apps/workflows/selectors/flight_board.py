@@ -13,7 +13,7 @@ from apps.workflows.selectors.board import Board, PendingRequest
 from apps.workflows.selectors.companions import MyFlight, build_my_flight
 from apps.workflows.selectors.flight_options import list_flight_options, list_flight_seekers, list_players
 from apps.workflows.selectors.pending_requests import MatchType
-from apps.workflows.selectors.ranking import ListPage, MatchOption, load_group_mate_ids
+from apps.workflows.selectors.ranking import ListPage, MatchOption, load_group_mates
 
 
 @dataclass(frozen=True)
@@ -76,14 +76,14 @@ def list_options(
     if my_flight is not None and not (my_flight.is_creator and my_flight.open_spot_count > 0):
         return []
     user, tour_id = registration.user, registration.tour_id
-    group_mate_ids = load_group_mate_ids(user=user, tour_ids=[tour_id])
+    group_mates = load_group_mates(user=user, tour_ids=[tour_id])
     if my_flight is None:
-        return list_flight_options(user=user, choices=[choice], group_mate_ids=group_mate_ids, selection=page)
+        return list_flight_options(user=user, choices=[choice], group_mates=group_mates, selection=page)
     return list_flight_seekers(
         user=user,
         flight=my_flight.flight,
         choice=choice,
-        group_mate_ids=group_mate_ids[tour_id],
+        group_mates=group_mates,
         selection=page,
     )
 

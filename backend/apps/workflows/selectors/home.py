@@ -11,10 +11,10 @@ from apps.groups.selectors import list_pending_invitations
 from apps.notifications.selectors import count_unread_notifications
 from apps.registrations.models import Registration, RegistrationStatus, RoomType, StopChoice, TransportMode
 from apps.tours.models import Tour, TourStatus
-from apps.workflows.selectors.car_options import has_seat_to_offer, list_car_options, list_seat_seekers
+from apps.workflows.selectors.car_options import list_car_options, list_seat_seekers
 from apps.workflows.selectors.flight_options import list_flight_options
 from apps.workflows.selectors.pending_requests import RequestReference, list_pending_requests
-from apps.workflows.selectors.ranking import MatchOption, TopSuggestions, load_group_mate_ids
+from apps.workflows.selectors.ranking import MatchOption, TopSuggestions, load_group_mates
 from apps.workflows.selectors.room_options import list_room_options
 from apps.workflows.selectors.tour_cards import TourCard, list_tour_cards, select_upcoming_tours
 
@@ -65,7 +65,7 @@ def list_suggestions(*, user: User, registrations: Sequence[Registration]) -> li
     """Suggest for whatever `user` has not arranged yet, in the same queries for any number of tours."""
     if not registrations:
         return []
-    group_mate_ids = load_group_mate_ids(user=user, tour_ids=[each.tour_id for each in registrations])
+    group_mates = load_group_mates(user=user, tour_ids=[each.tour_id for each in registrations])
     sharing_tour_ids = set(user.room_occupancies.values_list("tour_id", flat=True))
     option_lists = [
         list_carpool_suggestions(user=user, registrations=registrations),
@@ -75,13 +75,13 @@ def list_suggestions(*, user: User, registrations: Sequence[Registration]) -> li
                 for registration in registrations
                 if registration.room_type == RoomType.SHARED and registration.tour_id not in sharing_tour_ids
             ],
-            group_mate_ids=group_mate_ids,
+            group_mates=group_mates,
             selection=TopSuggestions(SUGGESTIONS_PER_TYPE),
         ),
         list_flight_options(
             user=user,
             choices=list_choices_without_flight(user=user, registrations=registrations),
-            group_mate_ids=group_mate_ids,
+            group_mates=group_mates,
             selection=TopSuggestions(1),
         ),
     ]
@@ -100,22 +100,24 @@ def list_suggestions(*, user: User, registrations: Sequence[Registration]) -> li
 
 
 def list_carpool_suggestions(*, user: User, registrations: Sequence[Registration]) -> list[MatchOption]:
-    seats = select_accepted_seats().filter(user=user, tour_id__in=[each.tour_id for each in registrations])
-    carpools = {
-        carpool.car.tour_id: carpool
-        for carpool in list_carpools(car_ids=seats.values_list("car_id", flat=True))
-    }
-    selection = TopSuggestions(SUGGESTIONS_PER_TYPE)
+    car_id_by_tour_id = dict(select_accepted_seats().filter(user=user).values_list("tour_id", "car_id"))
     without_seat = [
         registration
         for registration in registrations
-        if registration.transport_mode == TransportMode.NEED_SEAT and registration.tour_id not in carpools
+        if registration.transport_mode == TransportMode.NEED_SEAT
+        and registration.tour_id not in car_id_by_tour_id
+    ]
+    driven_car_ids = [
+        car_id_by_tour_id[registration.tour_id]
+        for registration in registrations
+        if registration.transport_mode == TransportMode.OWN_CAR and registration.tour_id in car_id_by_tour_id
     ]
     with_free_seat = {
-        tour_id: carpool
-        for tour_id, carpool in carpools.items()
-        if has_seat_to_offer(carpool=carpool, user_id=user.id)
+        carpool.car.tour_id: carpool
+        for carpool in list_carpools(car_ids=driven_car_ids)
+        if carpool.free_seat_count > 0
     }
+    selection = TopSuggestions(SUGGESTIONS_PER_TYPE)
     return [
         *list_car_options(registrations=without_seat, selection=selection),
         *list_seat_seekers(carpool_by_tour_id=with_free_seat, selection=selection),

@@ -1,26 +1,27 @@
-"""What the ranked lists of cars, flights and room-mates share."""
+"""What the ranked lists of cars, flights and room-mates share.
 
-from collections.abc import Iterable, Sequence
+SQL narrows a tour down to the available candidates, as plain rows, and Python sorts them. For the hundreds
+of rows that a tour has, that is faster than building the ORM expressions for the same order.
+"""
+
+from collections import Counter
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass, field
 from decimal import Decimal
-from typing import ClassVar, TypeVar, cast
+from typing import ClassVar, TypeVar
 from uuid import UUID
 
 from django.db import models
-from django.db.models import Case, Exists, F, OrderBy, Q, QuerySet, Value, When, Window
-from django.db.models.functions import Abs, RowNumber
 
 from apps.accounts.models import User
-from apps.carpools.models import Car
-from apps.common.conditions import match_any
 from apps.common.match_requests import ACTIVE_STATUSES, RequestStatus
 from apps.common.paging import Page
-from apps.registrations.models import Registration
+from apps.groups.models import GroupMemberStatus
+from apps.groups.selectors import select_joined_members
 from apps.tours.models import Stop
-from apps.workflows.selectors.arrangements import list_group_rosters
 from apps.workflows.selectors.bill_effects import BillEffect
 
-RankedQuerySet = TypeVar("RankedQuerySet", bound=QuerySet)
+Row = TypeVar("Row")
 
 
 class OptionKind(models.TextChoices):
@@ -29,6 +30,16 @@ class OptionKind(models.TextChoices):
     FLIGHT = "flight"
     FLIGHT_SEEKER = "flightSeeker"
     ROOM_MATE = "roomMate"
+
+
+@dataclass(frozen=True)
+class GolferProfile:
+    """The fields of an account that any golfer of the tour may see."""
+
+    id: UUID
+    name: str
+    club_name: str
+    handicap: Decimal | None
 
 
 @dataclass(frozen=True)
@@ -44,7 +55,7 @@ class MatchOption:
     id: UUID
     tour_id: UUID
     kind: OptionKind
-    golfer: User
+    golfer: GolferProfile | User
     reason: str
     car_id: UUID | None = None
     flight_id: UUID | None = None
@@ -63,10 +74,8 @@ class ListPage(Page):
 
     excluded_statuses: ClassVar[tuple[RequestStatus, ...]] = ACTIVE_STATUSES
 
-    def select_rows(self, queryset: RankedQuerySet, *, name_path: str, partition: str) -> RankedQuerySet:
-        if self.search:
-            queryset = queryset.filter(**{f"{name_path}__icontains": self.search})
-        return cast(RankedQuerySet, queryset[self.window])
+    def select_rows(self, ranked_rows: Sequence[Row], *, get_partition: Callable[[Row], UUID]) -> list[Row]:
+        return list(ranked_rows[self.window])
 
 
 @dataclass(frozen=True)
@@ -75,39 +84,33 @@ class TopSuggestions:
 
     count: int
 
+    search = ""
     excluded_statuses = (*ACTIVE_STATUSES, RequestStatus.DECLINED)
 
-    def select_rows(self, queryset: RankedQuerySet, *, name_path: str, partition: str) -> RankedQuerySet:
-        ordering = cast(Sequence[OrderBy | str], queryset.query.order_by)
-        rank = Window(RowNumber(), partition_by=partition, order_by=ordering)
-        return queryset.alias(rank=rank).filter(rank__lte=self.count)
+    def select_rows(self, ranked_rows: Sequence[Row], *, get_partition: Callable[[Row], UUID]) -> list[Row]:
+        row_counts: Counter[UUID] = Counter()
+        selected_rows = []
+        for row in ranked_rows:
+            partition = get_partition(row)
+            if row_counts[partition] < self.count:
+                row_counts[partition] += 1
+                selected_rows.append(row)
+        return selected_rows
 
 
 Selection = ListPage | TopSuggestions
 
 
-def load_group_mate_ids(*, user: User, tour_ids: Sequence[UUID]) -> dict[UUID, set[UUID]]:
-    """Return, for each of `tour_ids`, the ids of `user` and of the other members of their group."""
-    group_mate_ids = {tour_id: {user.id} for tour_id in tour_ids}
-    for roster in list_group_rosters(tour_ids=tour_ids, user_ids=[user.id]):
-        group_mate_ids[roster.group.tour_id] = {member.id for member in roster.members}
-    return group_mate_ids
-
-
-def match_departure_city(departures: Iterable[Registration | Car]) -> Q:
-    return match_any(
-        Q(tour_id=departure.tour_id, departure_city=departure.departure_city) for departure in departures
+def load_group_mates(*, user: User, tour_ids: Sequence[UUID]) -> set[tuple[UUID, UUID]]:
+    """Return the tour id and user id of each member of the groups of `user`."""
+    members = select_joined_members().filter(
+        tour_id__in=tour_ids, group__members__user=user, group__members__status=GroupMemberStatus.JOINED
     )
+    return set(members.values_list("tour_id", "user__id"))
 
 
-def order_matches_first(condition: Q | Exists) -> OrderBy:
-    return Case(When(condition, then=0), default=1).asc()
-
-
-def order_by_handicap_distance(*, handicap: F, user: User) -> OrderBy:
-    """Without a handicap of their own, `user` sees the highest handicaps first."""
-    own_handicap = Decimal(54) if user.handicap is None else user.handicap
-    return Abs(handicap - Value(own_handicap)).asc(nulls_last=True)
+def describe_departure(*, city: str, own_city: str) -> str:
+    return f"Also from {city}" if city == own_city else f"From {city}"
 
 
 def join_reasons(*reasons: str | None) -> str:

@@ -11,7 +11,7 @@ from apps.workflows.selectors.bill_effects import calculate_sharing_effect
 from apps.workflows.selectors.board import Board, PendingRequest
 from apps.workflows.selectors.companions import MyRoom, build_my_room
 from apps.workflows.selectors.pending_requests import MatchType
-from apps.workflows.selectors.ranking import ListPage, load_group_mate_ids
+from apps.workflows.selectors.ranking import ListPage, load_group_mates
 from apps.workflows.selectors.room_options import list_room_options
 
 
@@ -44,8 +44,6 @@ def build_room_board(*, tour_id: UUID, user_id: UUID, page: ListPage) -> RoomBoa
     ]
     options = []
     if tour.status == TourStatus.OPEN:
-        group_mate_ids = load_group_mate_ids(user=registration.user, tour_ids=[tour_id])
-        options = list_room_options(
-            registrations=[registration], group_mate_ids=group_mate_ids, selection=page
-        )
+        group_mates = load_group_mates(user=registration.user, tour_ids=[tour_id])
+        options = list_room_options(registrations=[registration], group_mates=group_mates, selection=page)
     return RoomBoard(registration, requests, page, options, my_room=None)
