@@ -22,7 +22,9 @@ function NoTours() {
     <EmptyState
       title="No upcoming tours"
       message="New tours appear here as soon as an organiser publishes them."
-    />
+    >
+      <InviteCodeButton />
+    </EmptyState>
   );
 }
 

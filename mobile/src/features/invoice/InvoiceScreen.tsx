@@ -34,7 +34,7 @@ function InvoiceContent({ invoice }: { invoice: Invoice }) {
         title={invoice.tourTitle}
         subtitle={isCancelled ? undefined : 'Estimated at today’s fees, in PKR'}
       />
-      {isCancelled && <Banner message="This booking was cancelled, so there are no charges." />}
+      {isCancelled && <Banner message="There are no charges after a cancellation." />}
       {!isCancelled && !invoice.isPayable && (
         <Banner message="There is nothing to pay until you have a place on this tour." />
       )}

@@ -85,15 +85,16 @@ function SummaryContent({ summary }: { summary: Summary }) {
 function renderFooter(summary: Summary): ReactNode {
   if (!hasSubmitted(summary)) return null;
 
+  const openInvoice = () => router.push(`/tours/${summary.tour.id}/invoice`);
+  if (summary.tour.status === 'cancelled') {
+    const hasPayments = summary.registration.invoice.payments.length > 0;
+    return hasPayments && <Button variant="outline" label="View payments" onPress={openInvoice} />;
+  }
   return (
     <AmountFooter
       label="Estimated total"
       amount={summary.registration.invoice.totalAmount}
-      action={{
-        label: 'View invoice',
-        variant: 'outline',
-        onPress: () => router.push(`/tours/${summary.tour.id}/invoice`),
-      }}
+      action={{ label: 'View invoice', variant: 'outline', onPress: openInvoice }}
     />
   );
 }
