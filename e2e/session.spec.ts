@@ -6,11 +6,11 @@ import {
   requestApi,
   submitRegistration,
 } from './support/api';
-import { expect, openApp, restartApp, test } from './support/app';
+import { expect, openApp, restartApp, test, waitForStoredResponse } from './support/app';
 
 test('a restart while offline keeps the user signed in', async ({ page, context }) => {
   await openApp(page, await createGolfer({ name: 'محمد علی' }), '/profile');
-  await page.waitForLoadState('networkidle');
+  await waitForStoredResponse(page, 'getMe');
 
   await context.setOffline(true);
   await restartApp(page, '/profile');

@@ -1,5 +1,6 @@
 import { test as baseTest, expect, type Page, type Route } from '@playwright/test';
 
+import type { EndpointName } from '../../mobile/dev/api/types';
 import type { Session } from './api';
 import { appUrl } from './settings';
 
@@ -36,6 +37,14 @@ export async function openApp(page: Page, session: Session | null, path = '/'): 
     session && serializeSession(session),
   );
   await page.goto(path);
+}
+
+/** Resolves when the app has stored a response of the endpoint `name` for offline use. */
+export async function waitForStoredResponse(page: Page, name: EndpointName): Promise<void> {
+  await page.waitForFunction(
+    (cacheKeyPrefix) => localStorage.getItem('persist:api')?.includes(cacheKeyPrefix),
+    `${name}(`,
+  );
 }
 
 function isAppFile(url: URL): boolean {

@@ -80,7 +80,7 @@ export async function captureQueryStates(
   await captureScreen(page, `${name}-error`);
 
   await restoreRequests(page);
-  await page.reload({ waitUntil: 'networkidle' });
+  await Promise.all([page.waitForResponse(API_REQUESTS), page.reload()]);
   await expect(loadingIndicator).toBeHidden();
   await page.context().setOffline(true);
   await captureScreen(page, `${name}-offline`);
