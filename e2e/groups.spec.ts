@@ -43,10 +43,12 @@ test('check 6: an invitee joins by the link, and the leader is told live', async
   const inviteePage = await inviteeContext.newPage();
   await openApp(inviteePage, await createGolfer({ name: 'Sana Malik' }), inviteUrl.pathname);
   await inviteePage.getByRole('button', { name: 'Join', exact: true }).click();
-  await expect(inviteePage.getByRole('checkbox', { name: /I have read/ })).toBeVisible();
+  await inviteePage.getByRole('checkbox', { name: /I have read/ }).click();
+  await inviteePage.getByRole('button', { name: 'Continue' }).click();
+  await expect(inviteePage.getByRole('radio', { name: /Ayesha’s group/ })).toBeChecked();
 
   // The leader's page gets no input in between, so only the socket can have updated it.
-  await expect(leaderPage.getByRole('button', { name: /Sana Malik/ })).toContainText('Not started');
+  await expect(leaderPage.getByRole('button', { name: /Sana Malik/ })).toContainText('Step 1 of 5');
   await leaderPage.getByRole('button', { name: 'Back' }).click();
   await leaderPage.getByRole('button', { name: 'Notifications, 1 unread' }).click();
   await expect(

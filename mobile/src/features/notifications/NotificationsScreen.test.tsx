@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { Notification } from '@/lib/api/generated';
 import { createUnreachableError } from '@dev/api/errors';
@@ -56,6 +57,16 @@ test('a press says so when the subject is gone', async () => {
   await userEvent.press(await screen.findByRole('button', { name: /Sana Malik joined/ }));
 
   expect(await screen.findByText('You are not in a group')).toBeOnTheScreen();
+});
+
+test('a carpool notification returns to the tabs, on Connect', async () => {
+  await renderApp({ handlers: createListHandler(buildNotification({ screen: 'carpool' })) });
+  await userEvent.press(await screen.findByRole('button', { name: 'Notifications' }));
+
+  await userEvent.press(await screen.findByRole('button', { name: /Sana Malik joined/ }));
+
+  expect(screen).toHavePathnameWithParams('/connect?tourId=tour-margalla&tab=carpool');
+  expect(router.canDismiss()).toBe(false);
 });
 
 test('marks all read', async () => {
