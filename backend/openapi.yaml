@@ -4574,7 +4574,7 @@ components:
           format: uuid
         teeTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
           nullable: true
         memberId:
           type: string
@@ -5635,7 +5635,7 @@ components:
           format: uuid
         teeTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
           nullable: true
         members:
           type: array
@@ -5955,7 +5955,7 @@ components:
           format: date
         firstTeeTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
         intervalMinutes:
           type: integer
         isPublished:
@@ -5988,7 +5988,7 @@ components:
           type: integer
         teeTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
           nullable: true
           description: Null when it would fall after midnight.
         isPublished:
@@ -6054,6 +6054,7 @@ components:
           items:
             type: string
             format: uuid
+          maxItems: 30
           minItems: 1
       required:
       - stopIds
@@ -6074,7 +6075,7 @@ components:
       properties:
         firstTeeTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
         intervalMinutes:
           type: integer
           maximum: 30

@@ -1,12 +1,13 @@
 """Serializer fields for input as people type it."""
 
+from datetime import date
 from decimal import Decimal
 from typing import Any
 
 import phonenumbers
 from rest_framework import serializers
 
-from apps.common.limits import MAX_AMOUNT, MAX_NAME_LENGTH, MAX_NOTE_LENGTH
+from apps.common.limits import MAX_AMOUNT, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_YEAR, MIN_YEAR
 from apps.common.phones import parse_mobile_number
 
 
@@ -82,3 +83,9 @@ class PhoneField(serializers.CharField):
             return parse_mobile_number(super().to_internal_value(data))
         except (phonenumbers.NumberParseException, ValueError):
             self.fail("not_mobile")
+
+
+def validate_year(value: date) -> None:
+    """Refuse a mistyped year. Date arithmetic and time zone conversion also fail near years 1 and 9999."""
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise serializers.ValidationError(f"Choose a year from {MIN_YEAR} to {MAX_YEAR}.")

@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from apps.common.fields import HandicapField
+from apps.common.limits import MAX_STOP_COUNT
 from apps.registrations.models import Holes
 from apps.tee_sheets.models import MAX_INTERVAL_MINUTES, MIN_INTERVAL_MINUTES
 from apps.tours.models import TourStatus
@@ -54,7 +55,7 @@ class TeeTimesInputSerializer(serializers.Serializer):
 
 
 class TeeSheetPublicationInputSerializer(serializers.Serializer):
-    stop_ids = serializers.ListField(child=serializers.UUIDField(), min_length=1)
+    stop_ids = serializers.ListField(child=serializers.UUIDField(), min_length=1, max_length=MAX_STOP_COUNT)
 
 
 class TeeSheetPlayerSerializer(serializers.Serializer):

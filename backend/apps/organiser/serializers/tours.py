@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from apps.common.fields import AmountField, CityField, NameField, NoteField, PhoneField
+from apps.common.fields import AmountField, CityField, NameField, NoteField, PhoneField, validate_year
 from apps.common.limits import MAX_CADDY_CATEGORY_COUNT, MAX_STOP_COUNT
 from apps.invoices.calculation import calculate_starting_amount
 from apps.organiser.pagination import PageSerializer
@@ -17,7 +17,7 @@ class StopInputSerializer(serializers.Serializer):
     )
     course_name = NameField()
     city = CityField()
-    date = serializers.DateField()
+    date = serializers.DateField(validators=[validate_year])
     fee9 = AmountField()
     fee18 = AmountField()
     cart_fee = AmountField(required=False)
@@ -71,22 +71,22 @@ class OptionalTourFieldsSerializer(serializers.Serializer):
 class TourInputSerializer(OptionalTourFieldsSerializer):
     id = serializers.UUIDField(required=False, help_text="Client-made, so that a retry creates one tour.")
     title = NameField()
-    start_date = serializers.DateField()
-    end_date = serializers.DateField()
-    registration_closes_at = serializers.DateTimeField()
+    start_date = serializers.DateField(validators=[validate_year])
+    end_date = serializers.DateField(validators=[validate_year])
+    registration_closes_at = serializers.DateTimeField(validators=[validate_year])
 
 
 class TourEditInputSerializer(OptionalTourFieldsSerializer):
     version = serializers.IntegerField(help_text="Required: the version of the tour that was edited.")
     title = NameField(required=False)
-    start_date = serializers.DateField(required=False)
-    end_date = serializers.DateField(required=False)
-    registration_closes_at = serializers.DateTimeField(required=False)
+    start_date = serializers.DateField(required=False, validators=[validate_year])
+    end_date = serializers.DateField(required=False, validators=[validate_year])
+    registration_closes_at = serializers.DateTimeField(required=False, validators=[validate_year])
 
 
 class TourCopyInputSerializer(serializers.Serializer):
     id = serializers.UUIDField(required=False, help_text="Client-made, so that a retry creates one copy.")
-    start_date = serializers.DateField()
+    start_date = serializers.DateField(validators=[validate_year])
 
 
 class RegistrationCountFieldsSerializer(serializers.Serializer):
