@@ -5585,15 +5585,14 @@ components:
           format: uuid
         driver:
           $ref: '#/components/schemas/Golfer'
-        seats:
+        passengers:
           type: array
           items:
-            $ref: '#/components/schemas/RosterMember'
-          description: The accepted seats, the driver's included.
+            $ref: '#/components/schemas/Golfer'
       required:
       - driver
       - id
-      - seats
+      - passengers
     RosterChoice:
       type: object
       properties:
@@ -5640,7 +5639,7 @@ components:
         members:
           type: array
           items:
-            $ref: '#/components/schemas/RosterMember'
+            $ref: '#/components/schemas/Golfer'
       required:
       - members
       - stopId
@@ -5661,13 +5660,6 @@ components:
       - id
       - leader
       - members
-    RosterMember:
-      type: object
-      properties:
-        user:
-          $ref: '#/components/schemas/Golfer'
-      required:
-      - user
     SentCode:
       type: object
       properties:

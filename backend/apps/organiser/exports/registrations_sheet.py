@@ -23,21 +23,6 @@ def join_companion_names(entry: RosterEntry, users: Iterable[User]) -> str:
     return ", ".join(user.name for user in users if user.id != entry.user.id)
 
 
-def get_group_leader_name(entry: RosterEntry) -> Cell:
-    group = entry.arrangements.group
-    return group.leader.name if group else None
-
-
-def get_driver_name(entry: RosterEntry) -> Cell:
-    carpool = entry.arrangements.carpool
-    return carpool.car.driver.name if carpool else None
-
-
-def get_room_mate_name(entry: RosterEntry) -> Cell:
-    room = entry.arrangements.room
-    return room.room_mate.name if room else None
-
-
 GOLFER_COLUMNS: Columns = {
     "Name": lambda entry: entry.user.name,
     "Status": lambda entry: (
@@ -50,12 +35,12 @@ GOLFER_COLUMNS: Columns = {
     "Gender": lambda entry: entry.user.get_gender_display(),
     "Club": lambda entry: entry.user.club_name,
     "Handicap": lambda entry: format_handicap(entry.user.handicap),
-    "Group leader": get_group_leader_name,
+    "Group leader": lambda entry: entry.group.leader.name if entry.group else None,
     "Departure city": lambda entry: entry.registration.departure_city,
     "Transport": lambda entry: entry.registration.get_transport_mode_display(),
-    "Car driver": get_driver_name,
+    "Car driver": lambda entry: entry.carpool.car.driver.name if entry.carpool else None,
     "Room": lambda entry: entry.registration.get_room_type_display(),
-    "Room-mate": get_room_mate_name,
+    "Room-mate": lambda entry: entry.room.room_mate.name if entry.room else None,
 }
 
 STOP_HEADERS = ["holes", "caddy", "equipment", "instructions", "flightmates", "tee time"]
@@ -86,14 +71,12 @@ def build_registrations_sheet(roster: Roster) -> Sheet:
 
 def build_stop_cells(entry: RosterEntry, choice: StopChoice) -> list[Cell]:
     """Return one cell for each of `STOP_HEADERS`."""
-    flight_roster = entry.arrangements.flight_by_stop_id.get(choice.stop_id)
-    members = flight_roster.members if flight_roster else []
-    tee_time = flight_roster.flight.tee_time if flight_roster else None
+    flight = next((flight for flight in entry.flights if flight.stop_id == choice.stop_id), None)
     return [
         choice.holes,
         choice.caddy_category.name if choice.caddy_category else None,
         Equipment(choice.equipment).label,
         choice.instructions,
-        join_companion_names(entry, (member.user for member in members)),
-        format_time(tee_time) if tee_time else None,
+        join_companion_names(entry, flight.members) if flight else None,
+        format_time(flight.tee_time) if flight and flight.tee_time else None,
     ]

@@ -8,11 +8,14 @@ from apps.common.errors import NotFoundError
 from apps.invoices.calculation import Invoice
 from apps.invoices.selectors import build_invoices
 from apps.organiser.pagination import load_page
-from apps.organiser.selectors.registration_filters import RegistrationFilter, select_filtered_registrations
+from apps.organiser.selectors.registration_filters import (
+    RegistrationFilter,
+    select_filtered_registrations,
+)
 from apps.organiser.selectors.registration_search import build_search_condition
 from apps.organiser.selectors.roster import RosterEntry, load_roster_entries, load_waitlist_positions
 from apps.registrations.models import Registration, RegistrationStatus
-from apps.registrations.selectors import select_newest_registrations
+from apps.registrations.selectors import get_registration, select_newest_registrations
 from apps.tours.models import Tour
 
 
@@ -58,8 +61,13 @@ def count_registrations_by_status(*, tour: Tour) -> dict[str, int]:
 
 
 def get_roster_entry(*, registration_id: UUID) -> RosterEntry:
+    """A cancelled registration resolves to the golfer's newest one, which holds their payments."""
     try:
         registration = Registration.objects.select_related("tour", "user").get(id=registration_id)
     except Registration.DoesNotExist:
         raise NotFoundError("registration_not_found", "This registration no longer exists.") from None
+    if registration.status == RegistrationStatus.CANCELLED:
+        registration = get_registration(
+            tour_id=registration.tour_id, user_id=registration.user_id, include_cancelled=True
+        )
     return load_roster_entries(tour=registration.tour, registrations=[registration])[0]

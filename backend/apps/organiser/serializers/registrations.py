@@ -55,20 +55,16 @@ class RosterGroupSerializer(serializers.Serializer):
     members = GolferSerializer(many=True)
 
 
-class RosterMemberSerializer(serializers.Serializer):
-    user = GolferSerializer()
-
-
 class RosterCarSerializer(serializers.Serializer):
     id = serializers.UUIDField(source="car.id")
     driver = GolferSerializer(source="car.driver")
-    seats = RosterMemberSerializer(many=True, help_text="The accepted seats, the driver's included.")
+    passengers = GolferSerializer(many=True)
 
 
 class RosterFlightSerializer(serializers.Serializer):
-    stop_id = serializers.UUIDField(source="flight.stop_id")
-    tee_time = serializers.TimeField(source="flight.tee_time", allow_null=True)
-    members = RosterMemberSerializer(many=True)
+    stop_id = serializers.UUIDField()
+    tee_time = serializers.TimeField(allow_null=True)
+    members = GolferSerializer(many=True)
 
 
 class RosterChoiceSerializer(StopChoiceSerializer):
@@ -84,7 +80,7 @@ class OrganiserRegistrationSerializer(RegistrationFieldsSerializer):
     notes_accepted_at = serializers.DateTimeField(source="registration.notes_accepted_at", allow_null=True)
     stop_choices = RosterChoiceSerializer(source="choices", many=True)
     invoice = InvoiceSerializer()
-    group = RosterGroupSerializer(source="arrangements.group", allow_null=True)
-    car = RosterCarSerializer(source="arrangements.carpool", allow_null=True)
-    room_mate = GolferSerializer(source="arrangements.room.room_mate", allow_null=True)
+    group = RosterGroupSerializer(allow_null=True)
+    car = RosterCarSerializer(source="carpool", allow_null=True)
+    room_mate = GolferSerializer(source="room.room_mate", allow_null=True)
     flights = RosterFlightSerializer(many=True)

@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from rest_framework import serializers
 
 from apps.common.fields import AmountField, CityField, NameField, NoteField, PhoneField, validate_year
@@ -9,6 +11,15 @@ from apps.tours.models import Tour
 from apps.tours.serializers import TourHeadingSerializer, TourSerializer
 
 MAX_CAPACITY = 10_000
+
+
+class DeadlineField(serializers.DateTimeField):
+    def enforce_timezone(self, value: datetime) -> datetime:
+        # DRF leaves this error unhandled for a time without an offset in the year 1.
+        try:
+            return super().enforce_timezone(value)
+        except OverflowError:
+            self.fail("overflow")
 
 
 class StopInputSerializer(serializers.Serializer):
@@ -73,7 +84,7 @@ class TourInputSerializer(OptionalTourFieldsSerializer):
     title = NameField()
     start_date = serializers.DateField(validators=[validate_year])
     end_date = serializers.DateField(validators=[validate_year])
-    registration_closes_at = serializers.DateTimeField(validators=[validate_year])
+    registration_closes_at = DeadlineField(validators=[validate_year])
 
 
 class TourEditInputSerializer(OptionalTourFieldsSerializer):
@@ -81,7 +92,7 @@ class TourEditInputSerializer(OptionalTourFieldsSerializer):
     title = NameField(required=False)
     start_date = serializers.DateField(required=False, validators=[validate_year])
     end_date = serializers.DateField(required=False, validators=[validate_year])
-    registration_closes_at = serializers.DateTimeField(required=False, validators=[validate_year])
+    registration_closes_at = DeadlineField(required=False, validators=[validate_year])
 
 
 class TourCopyInputSerializer(serializers.Serializer):

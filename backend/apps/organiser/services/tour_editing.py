@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from django.db import transaction
 from django.forms.models import model_to_dict
 
-from apps.common.errors import ConflictError, InvalidInputError
+from apps.common.errors import ConflictError
 from apps.common.formatting import format_amount
 from apps.flights.models import FlightMember
 from apps.invoices.selectors import build_invoices
@@ -72,10 +72,7 @@ def create_tour(*, tour_id: UUID | None, fields: Mapping[str, Any]) -> Tour:
 def duplicate_tour(*, source_tour_id: UUID, tour_id: UUID | None, start_date: date) -> Tour:
     """Create a draft copy whose dates are all shifted so that it begins on `start_date`."""
     source = load_tour_content(tour=get_any_tour(tour_id=source_tour_id))
-    try:
-        fields = build_shifted_fields(source=source, offset=start_date - source.tour.start_date)
-    except OverflowError:
-        raise InvalidInputError({"start_date": "Choose a nearer first day."}) from None
+    fields = build_shifted_fields(source=source, offset=start_date - source.tour.start_date)
     return create_tour(tour_id=tour_id, fields=fields)
 
 

@@ -208,13 +208,19 @@ def test_the_detail_has_the_invoice_with_its_payments(tour):
     assert (invoice["totalAmount"], invoice["balanceAmount"], len(invoice["payments"])) == (34_000, 24_000, 1)
 
 
-def test_a_cancelled_registration_does_not_show_the_companions_of_a_later_one(tour):
+def test_a_golfer_who_registered_again_is_not_listed_as_cancelled(tour):
+    RegistrationFactory(tour=tour, user=register(tour, "Sana", status="cancelled").user)
+
+    page = request_list(tour, filter="cancelled").json()
+
+    assert (page["results"], page["counts"]["cancelled"]) == ([], 0)
+
+
+def test_a_link_to_a_cancelled_registration_opens_the_one_that_replaced_it(tour):
     cancelled = register(tour, "Sana", status="cancelled")
-    arrange_everything(RegistrationFactory(tour=tour, user=cancelled.user), register(tour, "Ayesha"))
+    replacement = RegistrationFactory(tour=tour, user=cancelled.user)
 
-    detail = fetch_detail(cancelled)
-
-    assert (detail["group"], detail["car"], detail["roomMate"], detail["flights"]) == (None, None, None, [])
+    assert fetch_detail(cancelled)["id"] == str(replacement.id)
 
 
 def test_an_unknown_registration_is_not_found():

@@ -108,6 +108,8 @@ def test_concurrent_retries_create_one_tour():
         (lambda: {"description": "x" * 5_001}, "description", "at most 5000 characters"),
         (lambda: {"title": "Spring\0"}, "title", "Null characters"),
         (lambda: {"contactPhone": "042 35761234"}, "contactPhone", "Pakistani mobile number"),
+        (lambda: {"registrationClosesAt": "0001-01-01T01:00:00"}, "registrationClosesAt", "out of range"),
+        (lambda: {"endDate": "9999-12-31"}, "endDate", "Choose a year"),
         (lambda: {"capacity": 0}, "capacity", "at least one place"),
         (lambda: {"stops": [build_stop_body() for _ in range(31)]}, "stops", "at most 30 stops"),
         (lambda: {"stops": [build_stop_body()] * 2}, "stops", "an id of its own"),

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Banner, Button, Card, FooterNote, FormTextField, IconButton, Text } from '@/components';
+import { Banner, Button, FooterNote, FormTextField, IconButton, Text } from '@/components';
 
 import { AmountField, FieldPair, useTourForm } from './fields';
 import { MAX_CADDY_CATEGORY_COUNT, type TourFormValues } from './tourFormSchema';
@@ -49,26 +49,15 @@ export function CaddyCategoryFields() {
         <Text variant="secondary">Add a category if golfers can book a caddy.</Text>
       )}
       {fields.map((field, index) => (
-        <Card key={field.id}>
-          <View className="flex-row items-start gap-1">
-            <View className="flex-1 gap-3">
-              <FieldPair>
-                <FormTextField
-                  control={control}
-                  name={`caddyCategories.${index}.name`}
-                  label={`Category ${index + 1}`}
-                />
-                <AmountField name={`caddyCategories.${index}.feePerRound`} label="Fee per round" />
-              </FieldPair>
-            </View>
-            <IconButton
-              plain
-              icon="trash-outline"
-              label={`Remove category ${index + 1}`}
-              onPress={() => remove(index)}
-            />
-          </View>
-        </Card>
+        <FieldPair key={field.id}>
+          <FormTextField
+            control={control}
+            name={`caddyCategories.${index}.name`}
+            label={`Category ${index + 1}`}
+            trailing={<RemoveButton index={index} onPress={() => remove(index)} />}
+          />
+          <AmountField name={`caddyCategories.${index}.feePerRound`} label="Fee per round" />
+        </FieldPair>
       ))}
       <Button
         compact
@@ -82,5 +71,18 @@ export function CaddyCategoryFields() {
         <FooterNote text={`A tour can have at most ${MAX_CADDY_CATEGORY_COUNT} categories.`} />
       )}
     </>
+  );
+}
+
+function RemoveButton({ index, onPress }: { index: number; onPress: () => void }) {
+  return (
+    <View className="-mr-3">
+      <IconButton
+        plain
+        icon="trash-outline"
+        label={`Remove category ${index + 1}`}
+        onPress={onPress}
+      />
+    </View>
   );
 }

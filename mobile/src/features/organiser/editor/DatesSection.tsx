@@ -1,10 +1,10 @@
 import { useController } from 'react-hook-form';
 
-import { FormTextField, ScreenHeading, Section } from '@/components';
+import { FormTextField, ScreenHeading } from '@/components';
 import { formatIsoDate, formatWithPattern } from '@/lib/formatting';
 
 import { DateTimeField } from './DateTimeField';
-import { useTourForm } from './fields';
+import { FieldGroup, useTourForm } from './fields';
 import { buildDeadline, DEFAULT_DEADLINE_TIME, suggestDeadline, suggestEndDate } from './prefill';
 
 export function DatesSection() {
@@ -41,7 +41,7 @@ export function DatesSection() {
         error={end.fieldState.error?.message}
         onChange={end.field.onChange}
       />
-      <Section title="Registration">
+      <FieldGroup title="Registration">
         <DateTimeField
           mode="date"
           label="Closes on"
@@ -53,7 +53,7 @@ export function DatesSection() {
           mode="time"
           label="Closes at"
           value={deadlineTime}
-          hint="Pakistan time. Golfers can change their choices until then."
+          hint="Pakistan time. Choices can change until then."
           disabled={!deadlineDate}
           onChange={(time) => deadline.field.onChange(buildDeadline(deadlineDate, time))}
         />
@@ -65,7 +65,7 @@ export function DatesSection() {
           hint="Once these are taken, golfers join a waitlist."
           inputMode="numeric"
         />
-      </Section>
+      </FieldGroup>
     </>
   );
 }

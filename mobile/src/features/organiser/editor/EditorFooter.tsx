@@ -13,7 +13,7 @@ export function EditorFooter({ editor }: { editor: TourEditor }) {
 
   return (
     <>
-      {!!errors.root?.message && <Banner tone="danger" message={errors.root.message} />}
+      {isOnline && !!errors.root?.message && <Banner tone="danger" message={errors.root.message} />}
       {!isOnline && (
         <FooterNote text="You are offline. Keep editing, and save when you reconnect." />
       )}

@@ -56,17 +56,19 @@ function ImpactSheet({ impact, ...sheetProps }: ImpactSheetProps) {
     >
       <Card>
         {scheduleChanges.map((change, index) => (
-          <IconText key={index} icon="calendar-outline" text={change} />
+          <IconText key={index} color="text" icon="calendar-outline" text={change} />
         ))}
         {changedTotalCount > 0 && (
           <IconText
             icon="receipt-outline"
+            color="text"
             text={`The total changes for ${formatCount(changedTotalCount, 'golfer')}.`}
           />
         )}
         {promotedGolferCount > 0 && (
           <IconText
             icon="person-add-outline"
+            color="text"
             text={`${formatCount(promotedGolferCount, 'golfer moves', 'golfers move')} from the waitlist to a place.`}
           />
         )}

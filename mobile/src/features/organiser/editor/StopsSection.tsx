@@ -49,10 +49,7 @@ export function StopsSection() {
 
   return (
     <>
-      <ScreenHeading
-        title="Stops"
-        subtitle="One for each round. Each new stop copies the last one’s fees."
-      />
+      <ScreenHeading title="Stops" subtitle="One a round. A new stop copies the last one’s fees." />
       {fields.length === 0 && (
         <EmptyState
           icon="golf-outline"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormContext, useWatch, type FieldPathByValue } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { FormTextField } from '@/components';
+import { Divider, FormTextField, Text } from '@/components';
 
 import {
   MAX_NOTE_LENGTH,
@@ -50,6 +50,19 @@ export function NoteField(props: TextInputFieldProps) {
       characterLimit={isNearLimit ? MAX_NOTE_LENGTH : undefined}
       {...props}
     />
+  );
+}
+
+/** A titled group of fields. `Section` would look like one more field label here. */
+export function FieldGroup({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <View className="gap-3 pt-2">
+      <Divider />
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      {children}
+    </View>
   );
 }
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useForm, type FieldPath } from 'react-hook-form';
 
 import { toRequestError } from '@/lib/api/errors';
 import {
@@ -16,7 +16,7 @@ import {
 import { setFormErrors } from '@/lib/forms/setFormErrors';
 
 import { findFirstSection, listSectionFields, type SectionName } from './sections';
-import { tourFormSchema, type TourFormOutput } from './tourFormSchema';
+import { tourFormSchema, type TourFormOutput, type TourFormValues } from './tourFormSchema';
 import { EMPTY_TOUR_VALUES, mergeTourValues, toTourFormValues } from './tourFormValues';
 
 /** A question that the organiser answers before the save can finish. */
@@ -36,6 +36,7 @@ export function useTourEditor(initialTour: OrganiserTour | undefined, initialSec
   const [section, setSection] = useState(initialSection);
   const [prompt, setPrompt] = useState<EditorPrompt | null>(null);
   const [outcome, setOutcome] = useState<'saved' | 'published' | null>(null);
+  const [invalidFieldPaths, setInvalidFieldPaths] = useState<string[]>([]);
   const form = useForm({
     resolver: zodResolver(tourFormSchema),
     defaultValues: baseValues,
@@ -47,8 +48,15 @@ export function useTourEditor(initialTour: OrganiserTour | undefined, initialSec
   const [previewTourEdit] = usePreviewTourEditMutation();
   const [fetchTour] = useLazyGetOrganiserTourQuery();
 
+  // Focus scrolls a field into view. It waits for the render, because the field's section may be new.
+  useEffect(() => {
+    const [firstPath] = invalidFieldPaths;
+    if (firstPath) form.setFocus(firstPath as FieldPath<TourFormValues>);
+  }, [form, invalidFieldPaths]);
+
   function showFirstInvalidSection(fieldPaths: string[]): void {
     setSection((current) => findFirstSection(fieldPaths) ?? current);
+    setInvalidFieldPaths(fieldPaths);
   }
 
   async function showFailure(error: unknown): Promise<void> {

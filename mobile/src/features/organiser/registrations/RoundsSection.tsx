@@ -12,10 +12,7 @@ function describeFlight(
 ): string {
   const flight = flights.find((candidate) => candidate.stopId === stopId);
   if (!flight) return 'No flight yet';
-  const flightmates = formatCompanions(
-    flight.members.map((member) => member.user),
-    user.id,
-  );
+  const flightmates = formatCompanions(flight.members, user.id);
   return joinDetails(
     flight.teeTime && formatTimeOfDay(flight.teeTime),
     flightmates ? `With ${flightmates}` : 'No flightmates yet',

@@ -7,10 +7,7 @@ import { formatCompanions } from './formatCompanions';
 function describeCar({ car, user, transportMode }: OrganiserRegistration): string | false {
   if (!car) return transportMode === 'needSeat' && 'No seat yet';
   if (car.driver.id !== user.id) return `Rides with ${car.driver.name}`;
-  const passengers = formatCompanions(
-    car.seats.map((seat) => seat.user),
-    user.id,
-  );
+  const passengers = formatCompanions(car.passengers, user.id);
   return passengers ? `Drives ${passengers}` : 'No passengers yet';
 }
 

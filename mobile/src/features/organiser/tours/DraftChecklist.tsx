@@ -2,13 +2,7 @@ import { router } from 'expo-router';
 
 import { ListCard, ListRow, Section } from '@/components';
 import type { OrganiserTour } from '@/lib/api/generated';
-import {
-  formatCount,
-  formatDateTime,
-  formatList,
-  formatMoney,
-  joinDetails,
-} from '@/lib/formatting';
+import { formatCount, formatDateTime, formatList } from '@/lib/formatting';
 
 import { SECTION_LABELS, SECTION_NAMES, type SectionName } from '../editor/sections';
 
@@ -23,12 +17,11 @@ function describeSections(
   ].filter((detail) => detail !== false);
   const isDeadlineAhead = new Date(tour.registrationClosesAt) > new Date();
   const cities = [...new Set(tour.stops.map((stop) => stop.city))];
-  const feesText = joinDetails(
-    tour.caddyCategories.length > 0 &&
-      formatCount(tour.caddyCategories.length, 'caddy category', 'caddy categories'),
-    tour.singleRoomFee > 0 && `Single room ${formatMoney(tour.singleRoomFee)}`,
-    tour.organiserTransportFee > 0 && `Transport ${formatMoney(tour.organiserTransportFee)}`,
-  );
+  const pricedItems = [
+    tour.caddyCategories.length > 0 && 'caddies',
+    tour.singleRoomFee > 0 && 'rooms',
+    tour.organiserTransportFee > 0 && 'transport',
+  ].filter((item) => item !== false);
 
   return {
     details:
@@ -45,7 +38,10 @@ function describeSections(
             text: `${formatCount(tour.stops.length, 'round')} in ${formatList(cities)}`,
           }
         : { isReady: false, text: 'Add at least one to publish' },
-    fees: { isReady: feesText !== '', text: feesText || 'No caddy, room or transport fees' },
+    fees:
+      pricedItems.length > 0
+        ? { isReady: true, text: `Set for ${formatList(pricedItems)}` }
+        : { isReady: false, text: 'No caddy, room or transport fees' },
   };
 }
 

@@ -28,7 +28,7 @@ const SKELETON = (
 const EMPTY_STATE = (
   <EmptyState
     title="No tours yet"
-    message="Set the dates, add the courses and publish. It takes about five minutes."
+    message="Set the dates, add the courses and publish for golfers to register."
     action={{ label: 'Create a tour', onPress: openNewTour }}
   />
 );

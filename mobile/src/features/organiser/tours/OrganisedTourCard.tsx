@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Badge, Card, ProgressTrack, Text, Touchable, TourCover } from '@/components';
 import { getTourBadge, isTourActive } from '@/features/tours/tourStatus';
 import type { OrganiserTourCard } from '@/lib/api/generated';
-import { formatCount, formatDateRange, formatList, joinDetails } from '@/lib/formatting';
+import { formatCount, formatDateRange, joinDetails } from '@/lib/formatting';
 
-const COVER_HEIGHT = 72;
+const COVER_HEIGHT = 104;
 
 function describeCounts(tour: OrganiserTourCard): string {
   const { status, capacity, submittedCount, waitlistedCount, draftCount } = tour;
@@ -33,7 +33,7 @@ export function OrganisedTourCard({ tour }: { tour: OrganiserTourCard }) {
             <Text variant="secondary">
               {joinDetails(
                 formatDateRange(tour.startDate, tour.endDate, { withYear: true }),
-                formatList(tour.cities),
+                tour.cities.join(', '),
               )}
             </Text>
           </View>
