@@ -1,9 +1,9 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from apps.common.paging import load_page
 from apps.invoices.calculation import Invoice
 from apps.invoices.selectors import build_invoice
-from apps.organiser.pagination import load_page
 from apps.payments.models import Payment
 from apps.registrations.selectors import get_registration
 from apps.tours.models import Tour

@@ -5,9 +5,9 @@ from django.db.models import Count
 from django.db.models.functions import Lower
 
 from apps.common.errors import NotFoundError
+from apps.common.paging import load_page
 from apps.invoices.calculation import Invoice
 from apps.invoices.selectors import build_invoices
-from apps.organiser.pagination import load_page
 from apps.organiser.selectors.registration_filters import (
     RegistrationFilter,
     select_filtered_registrations,

@@ -1,11 +1,11 @@
 from rest_framework import serializers
 
-from apps.organiser.pagination import PageQuerySerializer, PageSerializer
+from apps.common.paging import NumberedPageSerializer, PageNumberQuerySerializer
 from apps.payments.serializers import PaymentSerializer
 from apps.tours.serializers import TourHeadingSerializer
 
 
-class LedgerQuerySerializer(PageQuerySerializer):
+class LedgerQuerySerializer(PageNumberQuerySerializer):
     user_id = serializers.UUIDField(required=False)
 
 
@@ -15,7 +15,7 @@ class GolferAccountSerializer(serializers.Serializer):
     balance_amount = serializers.IntegerField(source="invoice.balance_amount")
 
 
-class LedgerSerializer(PageSerializer):
+class LedgerSerializer(NumberedPageSerializer):
     tour = TourHeadingSerializer()
     account = GolferAccountSerializer(allow_null=True, help_text="Null without `userId`.")
     results = PaymentSerializer(many=True)

@@ -2,15 +2,15 @@ from rest_framework import serializers
 
 from apps.accounts.serializers import GolferSerializer, UserSerializer
 from apps.common.fields import NameField
+from apps.common.paging import NumberedPageSerializer, PageNumberQuerySerializer
 from apps.invoices.serializers import InvoiceSerializer
-from apps.organiser.pagination import PageQuerySerializer, PageSerializer
 from apps.organiser.selectors.registration_filters import RegistrationFilter
 from apps.registrations.models import RegistrationStatus, RoomType, TransportMode
 from apps.registrations.serializers import StopChoiceSerializer
 from apps.tours.serializers import TourHeadingSerializer
 
 
-class RegistrationQuerySerializer(PageQuerySerializer):
+class RegistrationQuerySerializer(PageNumberQuerySerializer):
     filter = serializers.ChoiceField(
         RegistrationFilter.choices, required=False, help_text="The default is all that are not cancelled."
     )
@@ -43,7 +43,7 @@ class RegistrationCountsSerializer(serializers.Serializer):
     cancelled = serializers.IntegerField()
 
 
-class RegistrationPageSerializer(PageSerializer):
+class RegistrationPageSerializer(NumberedPageSerializer):
     tour = TourHeadingSerializer()
     counts = RegistrationCountsSerializer()
     results = RegistrationRowSerializer(many=True)

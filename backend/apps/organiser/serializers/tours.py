@@ -4,8 +4,8 @@ from rest_framework import serializers
 
 from apps.common.fields import AmountField, CityField, NameField, NoteField, PhoneField, validate_year
 from apps.common.limits import MAX_CADDY_CATEGORY_COUNT, MAX_STOP_COUNT
+from apps.common.paging import NumberedPageSerializer
 from apps.invoices.calculation import calculate_starting_amount
-from apps.organiser.pagination import PageSerializer
 from apps.registrations.selectors import count_places_left
 from apps.tours.models import Tour
 from apps.tours.serializers import TourHeadingSerializer, TourSerializer
@@ -126,7 +126,7 @@ class OrganiserTourCardSerializer(TourHeadingSerializer, RegistrationCountFields
         return list(dict.fromkeys(stop.city for stop in tour.stops.all()))
 
 
-class OrganiserTourPageSerializer(PageSerializer):
+class OrganiserTourPageSerializer(NumberedPageSerializer):
     results = OrganiserTourCardSerializer(many=True)
 
 

@@ -58,7 +58,7 @@ def test_counts_cover_the_whole_tour_whatever_the_search(tour):
 
 
 def test_pages_follow_each_other_without_overlap(tour, monkeypatch):
-    monkeypatch.setattr("apps.organiser.pagination.PAGE_SIZE", 2)
+    monkeypatch.setattr("apps.common.paging.NUMBERED_PAGE_SIZE", 2)
     for name in "ABCD":
         register(tour, name)
 

@@ -6,8 +6,8 @@ from rest_framework.response import Response
 from apps.accounts.authentication import AuthenticatedRequest
 from apps.announcements.serializers import AnnouncementInputSerializer, AnnouncementSerializer
 from apps.announcements.services import select_recipients, send_announcement
+from apps.common.paging import PageNumberQuerySerializer, load_page
 from apps.common.views import parse_input
-from apps.organiser.pagination import PageQuerySerializer, load_page
 from apps.organiser.selectors.tours import get_any_tour
 from apps.organiser.serializers.announcements import AnnouncementPageSerializer
 from apps.organiser.views.base import OrganiserView
@@ -16,11 +16,11 @@ from apps.organiser.views.base import OrganiserView
 class AnnouncementListView(OrganiserView):
     @extend_schema(
         operation_id="listOrganiserAnnouncements",
-        parameters=[PageQuerySerializer],
+        parameters=[PageNumberQuerySerializer],
         responses=AnnouncementPageSerializer,
     )
     def get(self, request: AuthenticatedRequest, tour_id: UUID) -> Response:
-        page_number = parse_input(PageQuerySerializer, request.query_params)["page"]
+        page_number = parse_input(PageNumberQuerySerializer, request.query_params)["page"]
         tour = get_any_tour(tour_id=tour_id)
         page = load_page(queryset=tour.announcements.select_related("author"), page_number=page_number)
         body = {

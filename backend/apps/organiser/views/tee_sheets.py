@@ -6,6 +6,7 @@ from rest_framework.response import Response
 
 from apps.accounts.authentication import AuthenticatedRequest
 from apps.common.views import parse_input
+from apps.organiser.selectors.tours import get_any_tour
 from apps.organiser.serializers.tee_sheets import (
     DrawInputSerializer,
     DrawPreviewInputSerializer,
@@ -23,11 +24,6 @@ from apps.tee_sheets.selectors import load_sheets
 from apps.tee_sheets.services import Move, move_flight, move_golfers, publish_sheets, set_tee_times
 from apps.tee_sheets.sheets import TeeSheet
 from apps.tours.models import Tour
-from apps.tours.selectors import get_tour
-
-
-def get_any_tour(tour_id: UUID) -> Tour:
-    return get_tour(tour_id=tour_id, queryset=Tour.objects.all())
 
 
 def build_sheets_response(tour: Tour, sheets: Sequence[TeeSheet]) -> Response:
@@ -37,7 +33,7 @@ def build_sheets_response(tour: Tour, sheets: Sequence[TeeSheet]) -> Response:
 class TeeSheetsView(OrganiserView):
     @extend_schema(operation_id="getOrganiserTeeSheets", responses=TourTeeSheetsSerializer)
     def get(self, request: AuthenticatedRequest, tour_id: UUID) -> Response:
-        tour = get_any_tour(tour_id)
+        tour = get_any_tour(tour_id=tour_id)
         return build_sheets_response(tour, load_sheets(tour=tour))
 
 
@@ -49,7 +45,7 @@ class DrawPreviewView(OrganiserView):
     )
     def get(self, request: AuthenticatedRequest, tour_id: UUID) -> Response:
         data = parse_input(DrawPreviewInputSerializer, request.query_params)
-        tour = get_any_tour(tour_id)
+        tour = get_any_tour(tour_id=tour_id)
         preview = preview_draw(tour=tour, **data)
         return Response(DrawPreviewSerializer(build_preview_overview(tour=tour, preview=preview)).data)
 
@@ -58,7 +54,7 @@ class DrawView(OrganiserView):
     @extend_schema(operation_id="applyDraw", request=DrawInputSerializer, responses=TourTeeSheetsSerializer)
     def post(self, request: AuthenticatedRequest, tour_id: UUID) -> Response:
         data = parse_input(DrawInputSerializer, request.data)
-        tour = get_any_tour(tour_id)
+        tour = get_any_tour(tour_id=tour_id)
         return build_sheets_response(tour, apply_draw(tour=tour, **data))
 
 
@@ -70,7 +66,7 @@ class TeeSheetPublicationView(OrganiserView):
     )
     def post(self, request: AuthenticatedRequest, tour_id: UUID) -> Response:
         data = parse_input(TeeSheetPublicationInputSerializer, request.data)
-        return build_sheets_response(get_any_tour(tour_id), publish_sheets(tour_id=tour_id, **data))
+        return build_sheets_response(get_any_tour(tour_id=tour_id), publish_sheets(tour_id=tour_id, **data))
 
 
 class TeeTimesView(OrganiserView):
@@ -80,7 +76,7 @@ class TeeTimesView(OrganiserView):
     def put(self, request: AuthenticatedRequest, tour_id: UUID, stop_id: UUID) -> Response:
         data = parse_input(TeeTimesInputSerializer, request.data)
         sheets = set_tee_times(tour_id=tour_id, stop_id=stop_id, **data)
-        return build_sheets_response(get_any_tour(tour_id), sheets)
+        return build_sheets_response(get_any_tour(tour_id=tour_id), sheets)
 
 
 class GolferMovesView(OrganiserView):
@@ -92,7 +88,7 @@ class GolferMovesView(OrganiserView):
         sheets = move_golfers(
             tour_id=tour_id, stop_id=stop_id, moves=[Move(**move) for move in data["moves"]]
         )
-        return build_sheets_response(get_any_tour(tour_id), sheets)
+        return build_sheets_response(get_any_tour(tour_id=tour_id), sheets)
 
 
 class FlightMoveView(OrganiserView):
@@ -102,4 +98,4 @@ class FlightMoveView(OrganiserView):
     def post(self, request: AuthenticatedRequest, tour_id: UUID, stop_id: UUID) -> Response:
         data = parse_input(TeeSlotInputSerializer, request.data)
         sheets = move_flight(tour_id=tour_id, stop_id=stop_id, **data)
-        return build_sheets_response(get_any_tour(tour_id), sheets)
+        return build_sheets_response(get_any_tour(tour_id=tour_id), sheets)

@@ -5,8 +5,8 @@ from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from apps.common.paging import PageNumberQuerySerializer, load_page
 from apps.common.views import parse_input
-from apps.organiser.pagination import PageQuerySerializer, load_page
 from apps.organiser.selectors.tours import get_organiser_tour, select_organiser_tours
 from apps.organiser.serializers.tours import (
     OrganiserTourPageSerializer,
@@ -34,11 +34,11 @@ def build_tour_response(tour_id: UUID, *, status_code: int = status.HTTP_200_OK)
 class TourListView(OrganiserView):
     @extend_schema(
         operation_id="listOrganiserTours",
-        parameters=[PageQuerySerializer],
+        parameters=[PageNumberQuerySerializer],
         responses=OrganiserTourPageSerializer,
     )
     def get(self, request: Request) -> Response:
-        query = parse_input(PageQuerySerializer, request.query_params)
+        query = parse_input(PageNumberQuerySerializer, request.query_params)
         page = load_page(queryset=select_organiser_tours(), page_number=query["page"])
         return Response(OrganiserTourPageSerializer(page).data)
 

@@ -1,14 +1,10 @@
 from rest_framework import serializers
 
 from apps.common.fields import NameField
+from apps.common.paging import OffsetQuerySerializer
 
 
-class PageQuerySerializer(serializers.Serializer):
-    offset = serializers.IntegerField(min_value=0, max_value=100_000, default=0)
-    limit = serializers.IntegerField(min_value=1, max_value=200, default=20)
-
-
-class BoardQuerySerializer(PageQuerySerializer):
+class BoardQuerySerializer(OffsetQuerySerializer):
     search = NameField(allow_blank=True, default="", help_text="Part of a golfer's name.")
 
 

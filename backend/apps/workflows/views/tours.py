@@ -5,7 +5,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.accounts.authentication import AuthenticatedRequest
-from apps.common.paging import Page
+from apps.common.paging import OffsetQuerySerializer, Page
 from apps.common.views import parse_input
 from apps.workflows.selectors.home import build_home
 from apps.workflows.selectors.summary import build_summary
@@ -16,7 +16,6 @@ from apps.workflows.selectors.tour_cards import (
     select_upcoming_tours,
 )
 from apps.workflows.serializers.home import HomeSerializer
-from apps.workflows.serializers.paging import PageQuerySerializer
 from apps.workflows.serializers.summary import SummarySerializer
 from apps.workflows.serializers.tours import MyToursSerializer, TourDetailsSerializer, TourPageSerializer
 
@@ -28,9 +27,9 @@ class HomeView(APIView):
 
 
 class TourListView(APIView):
-    @extend_schema(operation_id="listTours", parameters=[PageQuerySerializer], responses=TourPageSerializer)
+    @extend_schema(operation_id="listTours", parameters=[OffsetQuerySerializer], responses=TourPageSerializer)
     def get(self, request: AuthenticatedRequest) -> Response:
-        page = Page(**parse_input(PageQuerySerializer, request.query_params))
+        page = Page(**parse_input(OffsetQuerySerializer, request.query_params))
         cards = list_tour_cards(tours=select_upcoming_tours(), user=request.user, window=page.window)
         return Response(TourPageSerializer(page.build_result(cards)).data)
 
