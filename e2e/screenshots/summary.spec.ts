@@ -19,7 +19,11 @@ async function openSummary(page: Page, golfer: Session, tour: { id: string }): P
 }
 
 test('everything arranged, then cancelled by the golfer', async ({ page }) => {
-  const { tour, golfer } = await createArrangedRegistration();
+  const { organiser, tour, golfer } = await createArrangedRegistration();
+  for (const text of ['Welcome, everyone.', 'Dinner on the first night is at Monal, at 8 pm.']) {
+    const body = { id: crypto.randomUUID(), text };
+    await callApi(organiser, 'sendAnnouncement', { tourId: tour.id, body });
+  }
   await captureQueryStates(page, golfer, `/tours/${tour.id}/summary`, 'summary');
   await openSummary(page, golfer, tour);
   await captureScreen(page, 'summary');

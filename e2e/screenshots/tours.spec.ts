@@ -6,6 +6,7 @@ import {
   createOrganiser,
   createTour,
   expireDeadline,
+  startRegistration,
   submitRegistration,
 } from '../support/api';
 import { expect, openApp, test } from '../support/app';
@@ -51,6 +52,15 @@ test('a tour that is full, then closed, then cancelled', async ({ page }) => {
   await callApi(await createOrganiser(), 'cancelTour', { tourId: tour.id });
   await openTour(page, tour, 'Tour cancelled');
   await captureScreen(page, 'tour-cancelled');
+});
+
+test('a tour with a draft', async ({ page }) => {
+  const tour = await createTour();
+  const golfer = await createGolfer();
+  await startRegistration(golfer, tour, { currentStep: 2 });
+  await openApp(page, golfer, `/tours/${tour.id}`);
+  await page.getByRole('button', { name: 'Discard draft' }).click();
+  await captureScreen(page, 'tour-discard-draft-sheet');
 });
 
 test('an unknown tour', async ({ page }) => {

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { EmptyState } from '@/components';
 import { InviteCodeButton } from '@/features/groups/invite/InviteCodeButton';
 import { PendingInvitations } from '@/features/groups/invite/PendingInvitations';
@@ -19,12 +21,14 @@ function splitTours(tours: TourCard[]) {
 
 function NoTours() {
   return (
-    <EmptyState
-      title="No upcoming tours"
-      message="New tours appear here as soon as an organiser publishes them."
-    >
-      <InviteCodeButton />
-    </EmptyState>
+    <View className="grow justify-center pb-8">
+      <EmptyState
+        title="No upcoming tours"
+        message="New tours appear here as soon as an organiser publishes them."
+      >
+        <InviteCodeButton />
+      </EmptyState>
+    </View>
   );
 }
 

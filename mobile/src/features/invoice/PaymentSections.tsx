@@ -60,10 +60,11 @@ export function PaymentInstructions({ instructions }: { instructions: string }) 
 function PaymentRow({ payment }: { payment: InvoicePayment }) {
   const isRefund = payment.kind === 'refund';
   const isVoided = payment.voidedAt !== null;
+  const kindIcon = isRefund ? 'return-down-back' : 'checkmark';
 
   return (
     <ListRow
-      icon={isRefund ? 'return-down-back' : 'checkmark'}
+      icon={isVoided ? 'close' : kindIcon}
       iconTone={isRefund ? 'info' : 'success'}
       disabled={isVoided}
       title={`${formatMoney(payment.amount)} ${isRefund ? 'refunded' : 'paid'}`}

@@ -43,7 +43,7 @@ function RegistrationTerms({ tour }: { tour: TourDetails }) {
         <ListRow
           icon="create-outline"
           title="You can change your choices"
-          subtitle={`Until registration closes on ${formatDateTime(tour.registrationClosesAt)}`}
+          subtitle={`Until ${formatDateTime(tour.registrationClosesAt)}`}
         />
         <ListRow
           icon="receipt-outline"
