@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import {
@@ -40,12 +40,6 @@ function describeOutcome({ tour, registration }: Summary) {
     title: 'You are going',
     message: `You can change your choices until ${formatDateTime(tour.registrationClosesAt)}.`,
   } as const;
-}
-
-/** Connect is a tab, so it is reached by closing the stack. Other screens open above this one. */
-function openNextAction(href: Href): void {
-  if (String(href).startsWith('/connect')) router.dismissTo(href);
-  else router.push(href);
 }
 
 export function Confirmation({ summary }: { summary: Summary }) {
@@ -93,8 +87,8 @@ export function Confirmation({ summary }: { summary: Summary }) {
       {nextActions.length > 0 && (
         <Section title="What to do next">
           <ListCard>
-            {nextActions.map(({ href, ...row }) => (
-              <ListRow key={row.title} {...row} onPress={() => openNextAction(href)} />
+            {nextActions.map((action) => (
+              <ListRow key={action.title} {...action} />
             ))}
           </ListCard>
         </Section>

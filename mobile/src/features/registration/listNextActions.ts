@@ -1,20 +1,21 @@
-import type { Href } from 'expo-router';
+import { router } from 'expo-router';
 
 import type { IconName } from '@/components';
-import type { MatchType, Summary } from '@/lib/api/generated';
+import { openConnect } from '@/features/tours/summary/connectLinks';
+import type { Summary } from '@/lib/api/generated';
 import { formatMoney } from '@/lib/formatting';
 
 interface NextAction {
   icon: IconName;
   title: string;
   subtitle: string;
-  href: Href;
+  onPress: () => void;
 }
 
 /** Returns what is left to arrange after submitting. A waitlisted golfer cannot match or pay yet. */
 export function listNextActions({ tour, registration, group }: Summary): NextAction[] {
   const { status, transportMode, roomType, departureCity, invoice } = registration;
-  const getConnectHref = (tab: MatchType): Href => `/connect?tourId=${tour.id}&tab=${tab}`;
+  const tourId = tour.id;
   const actions: NextAction[] = [];
 
   if (group?.isLeader) {
@@ -22,7 +23,7 @@ export function listNextActions({ tour, registration, group }: Summary): NextAct
       icon: 'person-add',
       title: 'Invite your friends',
       subtitle: 'Share your group’s link on WhatsApp',
-      href: `/tours/${tour.id}/group`,
+      onPress: () => router.push(`/tours/${tourId}/group`),
     });
   }
   if (status === 'waitlisted') return actions;
@@ -32,7 +33,7 @@ export function listNextActions({ tour, registration, group }: Summary): NextAct
       icon: 'car-sport',
       title: 'Find a seat',
       subtitle: `See who is driving from ${departureCity}`,
-      href: getConnectHref('carpool'),
+      onPress: () => openConnect({ tourId, tab: 'carpool' }),
     });
   }
   if (transportMode === 'ownCar') {
@@ -40,7 +41,7 @@ export function listNextActions({ tour, registration, group }: Summary): NextAct
       icon: 'car-sport',
       title: 'Offer your spare seats',
       subtitle: 'Passengers split the cost with you',
-      href: getConnectHref('carpool'),
+      onPress: () => openConnect({ tourId, tab: 'carpool' }),
     });
   }
   if (roomType === 'shared') {
@@ -48,7 +49,7 @@ export function listNextActions({ tour, registration, group }: Summary): NextAct
       icon: 'bed',
       title: 'Find a room-mate',
       subtitle: `You each pay ${formatMoney(tour.sharedRoomFee)} once they accept`,
-      href: getConnectHref('rooms'),
+      onPress: () => openConnect({ tourId, tab: 'rooms' }),
     });
   }
   actions.push(
@@ -56,13 +57,13 @@ export function listNextActions({ tour, registration, group }: Summary): NextAct
       icon: 'golf',
       title: 'Find a flight',
       subtitle: 'Choose who you play with at each stop',
-      href: getConnectHref('flights'),
+      onPress: () => openConnect({ tourId, tab: 'flights' }),
     },
     {
       icon: 'receipt',
       title: invoice.paymentInstructions ? 'See how to pay' : 'View your invoice',
       subtitle: `Estimated total ${formatMoney(invoice.totalAmount)}`,
-      href: `/tours/${tour.id}/invoice`,
+      onPress: () => router.push(`/tours/${tourId}/invoice`),
     },
   );
   return actions;

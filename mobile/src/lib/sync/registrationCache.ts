@@ -34,14 +34,17 @@ function cacheRegistration(registration: Registration): AppThunk {
     const summary = selectSummaryWith(getState(), registration);
     const isSummaryLoading = getSummary.select(arg)(getState()).isLoading;
 
-    dispatch(
-      api.util.upsertQueryEntries([
-        { endpointName: 'getInvoice', arg, value: registration.invoice },
-      ]),
-    );
+    // A running request may predate the write, so its data is ignored.
+    const invoiceEntry = { endpointName: 'getInvoice', arg, value: registration.invoice } as const;
+    dispatch(api.util.upsertQueryEntries([invoiceEntry], { ignoreEarlierFetches: true }));
     if (!summary) return;
-    dispatch(api.util.upsertQueryEntries([{ endpointName: 'getSummary', arg, value: summary }]));
-    // An upsert discards the response of a running request, which may predate the write.
+    dispatch(
+      api.util.upsertQueryEntries([{ endpointName: 'getSummary', arg, value: summary }], {
+        ignoreEarlierFetches: true,
+        keepRequestState: isSummaryLoading,
+      }),
+    );
+    // The ignored response held the rest of the summary too, which is therefore fetched again.
     if (isSummaryLoading) dispatch(serverDataChanged());
   };
 }

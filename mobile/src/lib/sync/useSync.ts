@@ -5,11 +5,8 @@ import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { useIsOnline } from '@/lib/store/useIsOnline';
 
 import { prefetchMyTours } from './prefetchMyTours';
+import { MIN_PREFETCH_INTERVAL_MS, PREFETCH_DELAY_MS } from './prefetchTiming';
 import { replayRequested } from './queueSlice';
-
-/** Lets the open screen's own request go first. */
-export const PREFETCH_DELAY_MS = 2_000;
-export const MIN_PREFETCH_INTERVAL_MS = 30_000;
 
 function usePrefetch(): void {
   const dispatch = useAppDispatch();
