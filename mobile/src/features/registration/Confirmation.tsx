@@ -38,7 +38,7 @@ function describeOutcome({ tour, registration }: Summary) {
     tone: 'success',
     icon: 'checkmark-circle',
     title: 'You are going',
-    message: `You can change your choices until ${formatDateTime(tour.registrationClosesAt)}.`,
+    message: `You can change your choices until\n${formatDateTime(tour.registrationClosesAt)}`,
   } as const;
 }
 

@@ -16,9 +16,9 @@ export function SubmitFooter({ tour, saveStatus, choiceError }: SubmitFooterProp
   const [submitRegistration, { error }] = useSubmitRegistrationMutation();
 
   function getDisabledReason(): string | undefined {
-    if (tour.status !== 'open') return 'This registration was not submitted in time';
+    if (tour.status !== 'open') return 'It is too late to submit this draft';
     if (!isOnline) return 'Connect to the internet to submit';
-    if (saveStatus === 'local') return 'You can submit once your choices reach Karwan';
+    if (saveStatus === 'local') return 'Your choices must reach Karwan first';
     if (saveStatus === 'saving') return 'Saving your choices…';
     return choiceError;
   }

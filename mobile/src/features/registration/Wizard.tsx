@@ -85,6 +85,7 @@ export function Wizard({ summary, requestedStep, queryBanner }: WizardProps) {
     choices: registration,
     onChange: changeRegistration,
     errors: showsErrors ? errors : undefined,
+    arrangements: summary,
     disabled: isClosed,
   };
 
@@ -110,7 +111,7 @@ export function Wizard({ summary, requestedStep, queryBanner }: WizardProps) {
       {step === STEPS.room && <RoomStep {...stepProps} />}
       {step === STEPS.review && (
         <ReviewStep
-          title={isDraft ? 'Review and submit' : 'Review your choices'}
+          title={isDraft && !isClosed ? 'Review and submit' : 'Review your choices'}
           tour={tour}
           choices={registration}
           invoice={registration.invoice}

@@ -22,7 +22,7 @@ export function listNextActions({ tour, registration, group }: Summary): NextAct
     actions.push({
       icon: 'person-add',
       title: 'Invite your friends',
-      subtitle: 'Share your group’s link on WhatsApp',
+      subtitle: 'Share the link on WhatsApp',
       onPress: () => router.push(`/tours/${tourId}/group`),
     });
   }
@@ -40,7 +40,7 @@ export function listNextActions({ tour, registration, group }: Summary): NextAct
     actions.push({
       icon: 'car-sport',
       title: 'Offer your spare seats',
-      subtitle: 'Passengers split the cost with you',
+      subtitle: 'Passengers split the cost',
       onPress: () => openConnect({ tourId, tab: 'carpool' }),
     });
   }
@@ -48,7 +48,7 @@ export function listNextActions({ tour, registration, group }: Summary): NextAct
     actions.push({
       icon: 'bed',
       title: 'Find a room-mate',
-      subtitle: `You each pay ${formatMoney(tour.sharedRoomFee)} once they accept`,
+      subtitle: `And pay ${formatMoney(tour.sharedRoomFee)} each`,
       onPress: () => openConnect({ tourId, tab: 'rooms' }),
     });
   }
@@ -56,7 +56,7 @@ export function listNextActions({ tour, registration, group }: Summary): NextAct
     {
       icon: 'golf',
       title: 'Find a flight',
-      subtitle: 'Choose who you play with at each stop',
+      subtitle: 'Choose who you play with',
       onPress: () => openConnect({ tourId, tab: 'flights' }),
     },
     {

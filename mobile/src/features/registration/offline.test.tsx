@@ -39,6 +39,17 @@ describe('offline', () => {
     expect(screen.getByText('Connect to the internet to submit')).toBeOnTheScreen();
   });
 
+  test('the summary says that it lacks an unsynced edit', async () => {
+    const registration = { status: 'submitted' } as const;
+    const { app } = await renderWizard({ registration, path: `${WIZARD_PATH}?step=4` });
+    await app.setOnline(false);
+    await pressControl('radio', /Shared room/);
+
+    await pressControl('button', 'Finish editing');
+
+    expect(screen.getByText(/the estimate update here when you reconnect/)).toBeOnTheScreen();
+  });
+
   test('a restart resumes at the step that was reached', async () => {
     const { app } = await chooseSharedRoomOffline();
     await pressControl('button', 'Next');

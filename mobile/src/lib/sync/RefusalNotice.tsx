@@ -1,7 +1,8 @@
-import { ScrollView, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Icon, Text, useAnnouncement } from '@/components';
+import { Button, EmptyState, Text, useAnnouncement } from '@/components';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 
 import { editQueued, refusalsDismissed } from './queueSlice';
@@ -29,6 +30,7 @@ function RefusalCard({ oldest, refusals }: RefusalCardProps) {
   const title = getTitle({ oldest, refusals });
   const unlistedCount = refusals.length - MAX_LISTED_EDIT_COUNT;
   useAnnouncement(`${title}. ${reason}`);
+  useEffect(() => Keyboard.dismiss(), []);
 
   function dismissRefusals(): void {
     dispatch(refusalsDismissed(refusals.map((refusal) => refusal.edit.id)));
@@ -41,36 +43,27 @@ function RefusalCard({ oldest, refusals }: RefusalCardProps) {
   }
 
   return (
-    <View className="gap-3 rounded-card border border-danger bg-surfaceRaised p-4">
-      <View className="flex-row gap-2.5">
-        <Icon name="alert-circle" color="danger" size={24} />
-        <View className="flex-1">
-          <Text role="alert" variant="strong">
-            {title}
-          </Text>
-          <Text variant="secondary" numberOfLines={1}>
-            {edit.tourTitle}
-          </Text>
-        </View>
-      </View>
-      <View className="gap-1 rounded-control bg-card px-3 py-2.5">
+    <EmptyState icon="alert-circle-outline" iconTone="danger" title={title} message={reason}>
+      <View className="gap-1 rounded-control bg-surfaceRaised p-3">
+        <Text variant="caption" numberOfLines={1}>
+          {edit.tourTitle}
+        </Text>
         {refusals.slice(0, MAX_LISTED_EDIT_COUNT).map((refusal) => (
-          <Text key={refusal.edit.id} variant="secondaryStrong" numberOfLines={2}>
+          <Text key={refusal.edit.id} variant="secondaryStrong" numberOfLines={3}>
             {refusal.edit.description}
           </Text>
         ))}
         {unlistedCount > 0 && <Text variant="secondary">and {unlistedCount} more</Text>}
       </View>
-      <Text>{reason}</Text>
       {conflictIds.length > 0 ? (
         <View className="gap-1">
-          <Button compact variant="danger" label="Make the change" onPress={confirmEdit} />
+          <Button variant="danger" label="Make the change" onPress={confirmEdit} />
           <Button compact variant="text" label="Keep it as it is" onPress={dismissRefusals} />
         </View>
       ) : (
-        <Button compact variant="outline" label="OK" onPress={dismissRefusals} />
+        <Button label="OK" onPress={dismissRefusals} />
       )}
-    </View>
+    </EmptyState>
   );
 }
 
@@ -97,10 +90,13 @@ export function RefusalNotice() {
     >
       <ScrollView
         alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+        contentContainerStyle={{
+          flexGrow: 1,
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+        }}
       >
-        <View className="px-gutter py-4">
+        <View className="grow justify-center px-gutter py-4">
           <RefusalCard oldest={oldest} refusals={similarRefusals} />
         </View>
       </ScrollView>

@@ -6,7 +6,17 @@ import { formatFee, formatMoney, ROOM_TYPE_LABELS } from '@/lib/formatting';
 
 import type { StepProps } from './types';
 
-export function RoomStep({ tour, choices, onChange, errors, disabled, golferName }: StepProps) {
+export function RoomStep({
+  tour,
+  choices,
+  onChange,
+  errors,
+  disabled,
+  arrangements,
+  golferName,
+}: StepProps) {
+  const roomMate = arrangements?.room?.roomMate.golfer;
+
   function getOptionProps(roomType: RoomType) {
     const selected = choices.roomType === roomType;
     return {
@@ -20,7 +30,7 @@ export function RoomStep({ tour, choices, onChange, errors, disabled, golferName
   return (
     <>
       <ScreenHeading
-        title={`Which room would ${golferName ?? 'you'} like?`}
+        title={golferName ? `Choose a room for ${golferName}` : 'Choose your room'}
         subtitle={tour.accommodationNote}
       />
       <View role="radiogroup" aria-label="Room" className="gap-2">
@@ -33,11 +43,11 @@ export function RoomStep({ tour, choices, onChange, errors, disabled, golferName
         />
         <OptionCard
           icon="people"
-          description="Two golfers, each at the shared rate"
+          description={roomMate ? `With ${roomMate.name}` : 'Two golfers, each at the shared rate'}
           detail={`${formatMoney(tour.sharedRoomFee)} each`}
           {...getOptionProps('shared')}
         />
-        {choices.roomType === 'shared' && (
+        {choices.roomType === 'shared' && !roomMate && (
           <Banner
             message={`This lists ${golferName ?? 'you'} in Match & Connect once registered. The single rate applies until a room-mate accepts.`}
           />

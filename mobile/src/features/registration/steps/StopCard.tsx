@@ -98,11 +98,13 @@ const InstructionsField = memo(function InstructionsField({
     onChange({ stopChoices: [{ stopId: stop.id, instructions: text.trim() }] });
   }
 
+  if (disabled && !instructions) return null;
+
   return (
     <TextField
       multiline
       label="Special instructions"
-      placeholder={disabled ? 'None' : 'Optional, such as left-handed hire clubs'}
+      placeholder="Optional, such as left-handed clubs"
       characterLimit={MAX_INSTRUCTIONS_LENGTH}
       editable={!disabled}
       value={typedText.trim() === instructions ? typedText : instructions}
@@ -128,7 +130,8 @@ export const StopCard = memo(function StopCard({
 
   return (
     <View role="group" aria-label={`Stop ${position}: ${stop.courseName}`}>
-      <Card>
+      {/* Less padding on the smallest phones keeps three tiles and their fees on one row. */}
+      <Card className="max-[359px]:px-2">
         <View>
           <Text role="heading" variant="heading">
             {stop.courseName}

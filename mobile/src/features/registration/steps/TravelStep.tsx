@@ -6,7 +6,17 @@ import { formatFee, TRANSPORT_MODE_LABELS } from '@/lib/formatting';
 
 import type { StepProps } from './types';
 
-export function TravelStep({ tour, choices, onChange, errors, disabled, golferName }: StepProps) {
+export function TravelStep({
+  tour,
+  choices,
+  onChange,
+  errors,
+  disabled,
+  arrangements,
+  golferName,
+}: StepProps) {
+  const driver = arrangements?.car?.occupants.find(({ isDriver, isMe }) => isDriver && !isMe);
+
   function getOptionProps(transportMode: TransportMode) {
     const selected = choices.transportMode === transportMode;
     return {
@@ -37,12 +47,16 @@ export function TravelStep({ tour, choices, onChange, errors, disabled, golferNa
         />
         <OptionCard
           icon="people"
-          description="Ride in another golfer’s car and split its cost"
+          description={
+            driver
+              ? `In ${driver.golfer.name}’s car`
+              : 'Ride in another golfer’s car and split its cost'
+          }
           {...getOptionProps('needSeat')}
         />
-        {choices.transportMode === 'needSeat' && (
+        {choices.transportMode === 'needSeat' && !driver && (
           <Banner
-            message={`This lists ${golferName ?? 'you'} in Match & Connect once registered, so drivers on this tour can offer a seat.`}
+            message={`This lists ${golferName ?? 'you'} in Match & Connect once registered, so that drivers can offer a seat.`}
           />
         )}
         <OptionCard

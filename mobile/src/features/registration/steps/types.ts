@@ -1,4 +1,4 @@
-import type { Registration, Tour } from '@/lib/api/generated';
+import type { Registration, Summary, Tour } from '@/lib/api/generated';
 import type { RegistrationChanges } from '@/lib/sync/changes';
 
 export type Choices = Pick<
@@ -15,6 +15,8 @@ export interface StepProps {
   onChange: (changes: RegistrationChanges) => void;
   errors?: ChoiceErrors;
   disabled?: boolean;
+  /** The accepted car and room, which replace the notes about Match & Connect. */
+  arrangements?: Pick<Summary, 'car' | 'room'>;
   /** Words the step for an organiser who acts for this golfer. */
   golferName?: string;
 }
