@@ -87,6 +87,8 @@ test('a driver', async ({ page }) => {
   await captureScreen(page, 'remove-passenger');
   await openApp(page, ayesha, `/tours/${tour.id}/car`);
   await captureWhenShown(page, 'when every seat is taken', 'car-form');
+  await openApp(page, sana, path);
+  await captureWhenShown(page, 'Your seat', 'carpool-passenger');
   await captureQueryStates(page, ayesha, path, 'connect');
   await expireDeadline(tour);
   await openApp(page, ayesha, path);
@@ -164,8 +166,10 @@ test('a group', async ({ page }) => {
 test('empty states', async ({ page }) => {
   await openApp(page, await createGolfer({ name: 'Hamza Sheikh' }), '/connect');
   await captureWhenShown(page, 'Travel in good company', 'connect-no-tour');
-  const tour = await createTour({ title: 'Karachi Coast Tour' });
+  const tour = await createTour({ title: 'Karachi Coast Tour', capacity: 1 });
   const golfer = await createParticipant(tour, { name: 'Noor Baig', gender: 'unspecified' });
   await openApp(page, golfer, '/connect?tab=rooms');
-  await captureWhenShown(page, 'Share with someone in your group', 'rooms-group-only');
+  await captureWhenShown(page, 'Share within your group', 'rooms-group-only');
+  await openApp(page, await createParticipant(tour, { name: 'Zara Qureshi' }), '/connect');
+  await captureWhenShown(page, 'You are on the waitlist', 'connect-waitlisted');
 });

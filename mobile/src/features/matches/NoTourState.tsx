@@ -40,7 +40,7 @@ function NextStep({ tours }: { tours: readonly TourCard[] }) {
   return (
     <EmptyState
       title="Travel in good company"
-      message="Register for a tour to meet the golfers who are going."
+      message="Register for a tour to see who is going."
       action={{ label: 'Browse tours', onPress: () => router.navigate('/') }}
     />
   );

@@ -1,18 +1,11 @@
 import type { InfiniteData } from '@reduxjs/toolkit/query';
 
-import { Button, type ListScreenProps } from '@/components';
+import type { ListScreenProps } from '@/components';
 import type { MatchOption } from '@/lib/api/generated';
+import { getPagingProps, type PagedQuery } from '@/lib/query/getPagingProps';
 
 import { isGolferOption, OptionItem } from '../requests/OptionItem';
 import type { Board } from './boardPages';
-
-interface PagingState {
-  hasNextPage: boolean;
-  isFetching: boolean;
-  isFetchingNextPage: boolean;
-  isError: boolean;
-  fetchNextPage: () => unknown;
-}
 
 /** An option can repeat when the ranking changes between the requests for two pages. */
 function listDistinctOptions(pages: readonly Board[]): MatchOption[] {
@@ -24,26 +17,15 @@ function listDistinctOptions(pages: readonly Board[]): MatchOption[] {
 export function getOptionListProps(
   tourId: string,
   data: InfiniteData<Board, number> | undefined,
-  paging: PagingState,
+  query: PagedQuery,
 ): ListScreenProps<MatchOption> {
   const items = listDistinctOptions(data?.pages ?? []);
-  const hasNextPage = items.length > 0 && paging.hasNextPage;
 
   return {
     items,
     joined: items.some(isGolferOption),
     getItemKey: (option) => option.id,
     renderItem: (option) => <OptionItem tourId={tourId} option={option} />,
-    onEndReached: () => {
-      if (hasNextPage && !paging.isFetching && !paging.isError) paging.fetchNextPage();
-    },
-    listFooter: hasNextPage && (
-      <Button
-        variant="text"
-        label="Show more"
-        loading={paging.isFetchingNextPage}
-        onPress={() => paging.fetchNextPage()}
-      />
-    ),
+    ...(items.length > 0 && getPagingProps(query)),
   };
 }

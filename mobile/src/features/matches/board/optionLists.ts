@@ -33,7 +33,7 @@ const OPTION_LISTS: Record<OptionKind, OptionList> = {
     searchLabel: 'Search by who started the flight',
     emptyState: {
       title: 'No open flights at this stop',
-      message: 'Start a flight, and other golfers can ask to join you.',
+      message: 'Start one, and others can ask to join.',
     },
   },
   flightSeeker: {
@@ -55,7 +55,7 @@ const OPTION_LISTS: Record<OptionKind, OptionList> = {
 };
 
 const GROUP_ONLY_ROOM_STATE = {
-  title: 'Share with someone in your group',
+  title: 'Share within your group',
   message:
     'We list room-mates of the same gender, and your profile does not give one. Your room-mate has to come from your group.',
 };

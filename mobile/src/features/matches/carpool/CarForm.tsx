@@ -72,7 +72,7 @@ export function CarForm({ board, banner }: { board: CarpoolBoard; banner: ReactN
     <Screen title={tour.title} banner={banner} footer={footer}>
       <ScreenHeading
         title={myCar ? 'Edit your car' : 'List your car'}
-        subtitle="The cost is split equally among everyone in the car, you included."
+        subtitle="Everyone in it pays an equal share, you too."
       />
       <FormCityField control={control} name="departureCity" label="Leaving from" />
       <Card>
@@ -99,7 +99,7 @@ export function CarForm({ board, banner }: { board: CarpoolBoard; banner: ReactN
         control={control}
         name="note"
         label="Pick-up and luggage (optional)"
-        placeholder="Liberty Chowk at 6 am. One golf bag each."
+        hint="For example: Liberty Chowk at 6 am, one golf bag each."
       />
       {passengers.length > 0 && (
         <Banner

@@ -1,28 +1,21 @@
 import { router } from 'expo-router';
 
 import { Section } from '@/components';
-import type { CarpoolBoard } from '@/lib/api/generated';
+import type { CarpoolBoard, TourHeading } from '@/lib/api/generated';
 import { useIsOnline } from '@/lib/store/useIsOnline';
 
 import { PromptCard } from '../PromptCard';
 import { MyCarCard } from './MyCarCard';
 
-export function CarSection({ board: { tour, myCar } }: { board: CarpoolBoard }) {
+function NoCarCard({ tour }: { tour: TourHeading }) {
   const isOnline = useIsOnline();
 
-  if (myCar) {
-    return (
-      <Section title={myCar.isDriver ? 'Your car' : 'Your seat'}>
-        <MyCarCard tour={tour} myCar={myCar} />
-      </Section>
-    );
-  }
   if (tour.status !== 'open') {
     return (
       <PromptCard
         icon="car"
         title="You are not in a carpool"
-        message="The organiser can still arrange a seat for you."
+        message="Ask the organiser if you need a seat."
       />
     );
   }
@@ -38,5 +31,13 @@ export function CarSection({ board: { tour, myCar } }: { board: CarpoolBoard }) 
         onPress: () => router.push(`/tours/${tour.id}/car`),
       }}
     />
+  );
+}
+
+export function CarSection({ board: { tour, myCar } }: { board: CarpoolBoard }) {
+  return (
+    <Section title={myCar && !myCar.isDriver ? 'Your seat' : 'Your car'}>
+      {myCar ? <MyCarCard tour={tour} myCar={myCar} /> : <NoCarCard tour={tour} />}
+    </Section>
   );
 }

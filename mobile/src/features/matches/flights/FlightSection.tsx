@@ -33,7 +33,7 @@ function NoFlightCard({ tour, stop }: { tour: TourHeading; stop: StopHeading }) 
     <PromptCard
       icon="golf"
       title={title}
-      message="Ask to join one, or start your own at no cost."
+      message="Ask to join one, or start your own."
       action={{ label: 'Start a flight', icon: 'add', disabled: !isOnline, onPress: startFlight }}
     />
   );

@@ -43,7 +43,7 @@ export function PlayTogetherCard({ group }: { group: Group }) {
       <PromptCard
         icon="golf"
         title="Tee off as a group"
-        message="Put everyone who has registered in one flight."
+        message="One flight for all who have registered."
         action={{ label: 'Play together at every stop', onPress: () => setIsConfirming(true) }}
       />
       {isConfirming && (

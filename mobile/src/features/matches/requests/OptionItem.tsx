@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Button, Card, Divider, IconText, ListRow } from '@/components';
 import type { MatchOption } from '@/lib/api/generated';
-import { joinDetails } from '@/lib/formatting';
+import { getFirstName, joinDetails } from '@/lib/formatting';
 import { useIsOnline } from '@/lib/store/useIsOnline';
 
 import { describeHandicap } from '../descriptions';
@@ -61,7 +61,11 @@ export function OptionItem({ tourId, option }: OptionProps) {
   }
   return (
     <Card>
-      <GolferHeading name={golfer.name} details={describeOption(option)} />
+      <GolferHeading
+        name={golfer.name}
+        title={kind === 'flight' ? `${getFirstName(golfer.name)}’s flight` : golfer.name}
+        details={describeOption(option)}
+      />
       {!!note && <IconText icon="chatbubble-ellipses-outline" text={note} />}
       {players.length > 0 && <PlayerList players={players} />}
       <Divider />

@@ -16,12 +16,7 @@ function describePrice(kind: OptionKind, { currentAmount, newAmount }: BillEffec
 /** What an option costs or saves. A flight costs nothing, so it shows its players instead. */
 export function OptionPrice({ option }: { option: MatchOption }) {
   if (!option.billEffect) {
-    return (
-      <AvatarStack
-        names={option.players.map(({ golfer }) => golfer.name)}
-        emptySlotCount={option.openSpotCount ?? 0}
-      />
-    );
+    return <AvatarStack names={option.players.map(({ golfer }) => golfer.name)} />;
   }
   const { amount, condition } = describePrice(option.kind, option.billEffect);
   return (

@@ -35,6 +35,7 @@ export function SendRequestSheet({ tourId, option, onClose }: SendRequestSheetPr
       onConfirm={() => sendRequest(tourId, option)}
       onClose={onClose}
     >
+      {billEffect && <BillEffectCard subject={texts.billSubject} effect={billEffect} />}
       <Card>
         <GolferHeading name={golfer.name} details={describeGolfer(golfer)} />
         <IconText icon="sparkles-outline" text={describeOption(option)} />
@@ -42,7 +43,6 @@ export function SendRequestSheet({ tourId, option, onClose }: SendRequestSheetPr
         {!!note && <IconText icon="chatbubble-ellipses-outline" text={note} />}
         {players.length > 0 && <PlayerList players={players} />}
       </Card>
-      {billEffect && <BillEffectCard subject={texts.billSubject} effect={billEffect} />}
     </MatchActionSheet>
   );
 }

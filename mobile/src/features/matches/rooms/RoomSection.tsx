@@ -54,21 +54,24 @@ function MyRoomCard({ myRoom }: { myRoom: MyRoom }) {
   );
 }
 
-function describeSingleRate({ tour, results }: RoomBoard): string {
-  if (tour.status !== 'open') return 'You pay the single rate.';
-  const effect = results[0]?.billEffect;
-  if (!effect) return 'You pay the single rate until you have one.';
-  return `You pay ${formatMoney(effect.currentAmount)} alone, or ${formatMoney(effect.newAmount)} when you share.`;
+function NoRoomMateCard({ board }: { board: RoomBoard }) {
+  const effect = board.results[0]?.billEffect;
+  if (!effect)
+    return <PromptCard icon="bed" title="No room-mate" message="You pay the single rate." />;
+
+  return (
+    <PromptCard
+      icon="bed"
+      title={`Share a room for ${formatMoney(effect.newAmount)}`}
+      message={`You pay ${formatMoney(effect.currentAmount)} until someone accepts.`}
+    />
+  );
 }
 
 export function RoomSection({ board }: { board: RoomBoard }) {
   return (
     <Section title="Your room">
-      {board.myRoom ? (
-        <MyRoomCard myRoom={board.myRoom} />
-      ) : (
-        <PromptCard icon="bed" title="No room-mate" message={describeSingleRate(board)} />
-      )}
+      {board.myRoom ? <MyRoomCard myRoom={board.myRoom} /> : <NoRoomMateCard board={board} />}
     </Section>
   );
 }

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { Section } from '@/components';
+import { Section, Text } from '@/components';
 import type { TourSuggestions } from '@/lib/api/generated';
-import { joinDetails } from '@/lib/formatting';
 
 import { MATCH_TYPE_BY_OPTION_KIND } from '../matchTypes';
 import { SuggestionCard } from './SuggestionCard';
@@ -22,12 +21,15 @@ function SuggestionCarousel({ tourId, tourTitle, options }: TourSuggestions) {
 
   return (
     <Section
-      title={joinDetails('Match & Connect', tourTitle)}
+      title="Match & Connect"
       action={{
         label: 'See all',
         onPress: () => router.navigate(`/connect?tourId=${tourId}&tab=${tab}`),
       }}
     >
+      <Text variant="secondary" className="-mt-2.5">
+        For {tourTitle}
+      </Text>
       {options.length === 1 ? (
         <SuggestionCard tourId={tourId} option={firstOption} />
       ) : (

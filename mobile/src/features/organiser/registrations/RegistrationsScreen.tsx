@@ -11,14 +11,12 @@ import {
   SkeletonRows,
 } from '@/components';
 import type { RegistrationCounts } from '@/lib/api/generated';
+import { getPagingProps } from '@/lib/query/getPagingProps';
 import { QueryListScreen } from '@/lib/query/QueryListScreen';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { ExportButton } from '../exports/ExportButton';
-import {
-  getPagingProps,
-  useListOrganiserRegistrationPagesInfiniteQuery,
-} from '../tours/pagedQueries';
+import { useListOrganiserRegistrationPagesInfiniteQuery } from '../tours/pagedQueries';
 import { FILTER_NAMES, FILTERS, type RegistrationFilter } from './filters';
 import { RegistrationListRow } from './RegistrationListRow';
 

@@ -9,10 +9,11 @@ import {
   SkeletonCard,
 } from '@/components';
 import type { OrganiserTourCard } from '@/lib/api/generated';
+import { getPagingProps } from '@/lib/query/getPagingProps';
 import { QueryListScreen } from '@/lib/query/QueryListScreen';
 
 import { OrganisedTourCard } from './OrganisedTourCard';
-import { getPagingProps, useListOrganiserTourPagesInfiniteQuery } from './pagedQueries';
+import { useListOrganiserTourPagesInfiniteQuery } from './pagedQueries';
 
 function openNewTour(): void {
   router.push('/organiser/tours/new');
