@@ -119,3 +119,31 @@ test('a car listed in the form is suggested on the Home of a golfer who needs a 
   await otherPage.getByRole('button', { name: 'Request a seat from Bilal Ahmed' }).click();
   await expect(page.getByRole('button', { name: 'Accept Omar Raza' })).toBeVisible();
 });
+
+test('what a leader arranges appears on the member’s boards', async ({ page }) => {
+  const tour = await createTour({ title: 'Group Assignment Tour' });
+  const leader = await createParticipant(tour, { name: 'Ayesha Khan', gender: 'female' });
+  const member = await createParticipant(tour, { name: 'Sana Malik', gender: 'female' });
+  const group = await callApi(leader, 'createGroup', { tourId: tour.id });
+  await callApi(member, 'joinGroup', { code: group.inviteCode });
+  await createCarpool(tour, leader, []);
+
+  await openApp(page, leader, `/tours/${tour.id}/group`);
+  await page.getByRole('button', { name: 'Play together at every stop' }).click();
+  await page.getByRole('button', { name: 'Play together', exact: true }).click();
+  await expect(page.getByText('One flight at every stop')).toBeVisible();
+  await page.getByRole('tab', { name: 'Cars' }).click();
+  await page.getByRole('button', { name: 'Assign a seat to Sana Malik' }).click();
+  await page.getByRole('button', { name: 'Assign seat' }).click();
+  await page.getByRole('tab', { name: 'Rooms' }).click();
+  await page.getByRole('button', { name: 'Assign a room-mate to Sana Malik' }).click();
+  await page.getByRole('button', { name: 'Assign room' }).click();
+  await expect(page.getByText('Ayesha and Sana')).toBeVisible();
+
+  await openApp(page, member, '/connect');
+  await expect(page.getByRole('heading', { name: 'Your seat' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Flights' }).click();
+  await expect(page.getByText('2 of 4 players')).toHaveCount(tour.stops.length);
+  await page.getByRole('tab', { name: 'Rooms' }).click();
+  await expect(page.getByText('Sharing with Ayesha')).toBeVisible();
+});
