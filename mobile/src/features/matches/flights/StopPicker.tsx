@@ -6,7 +6,7 @@ import { IconText, playSelectionHaptic, Text, Touchable } from '@/components';
 import type { StopFlight } from '@/lib/api/generated';
 import { formatDate, joinDetails } from '@/lib/formatting';
 
-const TILE_WIDTH = 172;
+const TILE_WIDTH = 166;
 const TILE_GAP = 8;
 
 function describeFlight({ myFlight }: StopFlight): string {

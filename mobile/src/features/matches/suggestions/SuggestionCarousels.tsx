@@ -27,7 +27,7 @@ function SuggestionCarousel({ tourId, tourTitle, options }: TourSuggestions) {
         onPress: () => router.navigate(`/connect?tourId=${tourId}&tab=${tab}`),
       }}
     >
-      <Text variant="secondary" className="-mt-2.5">
+      <Text variant="secondary" className="pointer-events-none -mt-2.5">
         For {tourTitle}
       </Text>
       {options.length === 1 ? (
