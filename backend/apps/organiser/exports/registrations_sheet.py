@@ -43,6 +43,8 @@ GOLFER_COLUMNS: Columns = {
     "Room-mate": lambda entry: entry.room.room_mate.name if entry.room else None,
 }
 
+EQUIPMENT_LABELS = dict(Equipment.choices)
+
 STOP_HEADERS = ["holes", "caddy", "equipment", "instructions", "flightmates", "tee time"]
 
 AMOUNT_COLUMNS: Columns = {
@@ -75,7 +77,7 @@ def build_stop_cells(entry: RosterEntry, choice: StopChoice) -> list[Cell]:
     return [
         choice.holes,
         choice.caddy_category.name if choice.caddy_category else None,
-        Equipment(choice.equipment).label,
+        EQUIPMENT_LABELS[choice.equipment],
         choice.instructions,
         join_companion_names(entry, flight.members) if flight else None,
         format_time(flight.tee_time) if flight and flight.tee_time else None,

@@ -15,7 +15,7 @@ from apps.organiser.selectors.registration_filters import (
 from apps.organiser.selectors.registration_search import build_search_condition
 from apps.organiser.selectors.roster import RosterEntry, load_roster_entries, load_waitlist_positions
 from apps.registrations.models import Registration, RegistrationStatus
-from apps.registrations.selectors import get_registration, select_newest_registrations
+from apps.registrations.selectors import get_registration, load_stop_choices, select_newest_registrations
 from apps.tours.models import Tour
 
 
@@ -70,4 +70,5 @@ def get_roster_entry(*, registration_id: UUID) -> RosterEntry:
         registration = get_registration(
             tour_id=registration.tour_id, user_id=registration.user_id, include_cancelled=True
         )
-    return load_roster_entries(tour=registration.tour, registrations=[registration])[0]
+    choices = load_stop_choices(registration_ids=[registration.id])
+    return load_roster_entries(tour=registration.tour, registrations=[registration], choices=choices)[0]

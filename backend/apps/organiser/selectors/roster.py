@@ -1,7 +1,7 @@
 """Registrations with everything that an organiser sees about them, in a constant number of queries."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import time
 from uuid import UUID
@@ -14,7 +14,7 @@ from apps.flights.selectors import select_accepted_members
 from apps.invoices.calculation import Invoice, calculate_invoice
 from apps.payments.selectors import load_payments
 from apps.registrations.models import Registration, RegistrationStatus, StopChoice
-from apps.registrations.selectors import load_stop_choices, select_waitlist
+from apps.registrations.selectors import load_tour_stop_choices, select_waitlist
 from apps.rooms.models import RoomOccupant
 from apps.rooms.selectors import load_room_occupants
 from apps.tours.models import Stop, Tour
@@ -59,15 +59,18 @@ def load_roster(*, tour: Tour) -> Roster:
     )
     entries = load_roster_entries(
         tour=tour,
+        choices=load_tour_stop_choices(tour=tour),
         registrations=list(registrations.select_related("user").order_by(Lower("user__name"), "id")),
     )
     entries.sort(key=lambda entry: entry.waitlist_position or 0)
     return Roster(tour, list(tour.stops.all()), entries)
 
 
-def load_roster_entries(*, tour: Tour, registrations: Sequence[Registration]) -> list[RosterEntry]:
+def load_roster_entries(
+    *, tour: Tour, registrations: Sequence[Registration], choices: Mapping[UUID, list[StopChoice]]
+) -> list[RosterEntry]:
+    """`choices` holds the stop choices by registration id."""
     user_ids = [registration.user_id for registration in registrations]
-    choices = load_stop_choices(registration_ids=[registration.id for registration in registrations])
     groups = {
         member.id: group
         for group in list_group_rosters(tour_ids=[tour.id], user_ids=user_ids)
