@@ -35,6 +35,7 @@ MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.gzip.GZipMiddleware",
     "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
+    "apps.notifications.middleware.invalidate_other_devices",
 ]
 
 ROOT_URLCONF = "config.urls"

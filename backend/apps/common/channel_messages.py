@@ -12,14 +12,16 @@ from django.db import transaction
 from apps.common.redis_circuit import redis_circuit
 
 
-def publish_on_commit(*, group_names: Collection[str], message_type: str) -> None:
+def publish_on_commit(*, group_names: Collection[str], message_type: str, **message_fields: str) -> None:
     """Publish after the current transaction commits. A failure is logged and never fails the request."""
 
     async def send_messages() -> None:
         for group_name in group_names:
             # A socket timeout is not enough: concurrent senders queue for the layer's one connection.
             async with asyncio.timeout(settings.REDIS_TIMEOUT_SECONDS):
-                await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group_name, {"type": message_type})
+                await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(
+                    group_name, {"type": message_type, **message_fields}
+                )
 
     def publish_messages() -> None:
         redis_circuit.call(async_to_sync(send_messages), fallback=None)

@@ -67,7 +67,8 @@ class LiveUpdateConsumer(AsyncWebsocketConsumer):
 
     async def invalidate(self, event: dict[str, Any]) -> None:
         """Handle the channel-layer message `invalidate`."""
-        await self.send(json.dumps({"type": "invalidate"}))
+        if event.get("excluded_group_name") not in self.groups:
+            await self.send(json.dumps({"type": "invalidate"}))
 
     async def session_revoked(self, event: dict[str, Any]) -> None:
         """Handle the channel-layer message `session.revoked`."""

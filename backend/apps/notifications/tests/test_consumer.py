@@ -117,3 +117,26 @@ async def test_stays_open_when_another_device_signs_out(authenticated_socket, us
     await database_sync_to_async(lambda: create_client(user).post("/api/v1/auth/sign-out"))()
 
     assert await authenticated_socket.receive_nothing()
+
+
+async def test_a_write_invalidates_the_other_devices_of_its_user(authenticated_socket, user):
+    await database_sync_to_async(lambda: create_client(user).patch("/api/v1/me", {"name": "Sana"}))()
+
+    assert await authenticated_socket.receive_json_from(RECEIVE_TIMEOUT_SECONDS) == {"type": "invalidate"}
+
+
+async def test_a_write_does_not_invalidate_the_device_that_sent_it(authenticated_socket, token):
+    headers = {"Authorization": f"Bearer {token}"}
+
+    response = await database_sync_to_async(create_client().patch)(
+        "/api/v1/me", {"name": "Sana"}, headers=headers
+    )
+
+    assert response.status_code == 200
+    assert await authenticated_socket.receive_nothing()
+
+
+async def test_a_read_invalidates_no_device(authenticated_socket, user):
+    await database_sync_to_async(lambda: create_client(user).get("/api/v1/me"))()
+
+    assert await authenticated_socket.receive_nothing()
