@@ -5,13 +5,21 @@ from django.db import transaction
 from django.utils import timezone
 
 from apps.accounts.models import Gender, Role, User
-from apps.common.errors import InvalidInputError
+from apps.common.errors import ConflictError, InvalidInputError
+
+
+def lock_account(*, user: User) -> User:
+    """Wait for a concurrent deletion of `user`, and return the current row. Take this before a tour lock."""
+    account = User.objects.select_for_update(no_key=True).get(id=user.id)
+    if not account.phone:
+        raise ConflictError("account_deleted", "This account was deleted.")
+    return account
 
 
 @transaction.atomic
 def update_profile(*, user: User, changes: Mapping[str, Any]) -> User:
     """Apply `changes`, the validated fields of `ProfileInputSerializer`, and return the updated account."""
-    user = User.objects.select_for_update(no_key=True).get(id=user.id)
+    user = lock_account(user=user)
     for field_name, value in changes.items():
         setattr(user, field_name, value)
 

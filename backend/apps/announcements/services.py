@@ -14,10 +14,11 @@ from apps.tours.models import Tour
 from apps.tours.selectors import get_tour
 
 NOTIFICATION_EXCERPT_LENGTH = 160
+RECIPIENT_STATUSES = (RegistrationStatus.SUBMITTED, RegistrationStatus.WAITLISTED)
 
 
 def select_recipients(*, tour: Tour) -> QuerySet[Registration]:
-    return tour.registrations.filter(status__in=[RegistrationStatus.SUBMITTED, RegistrationStatus.WAITLISTED])
+    return tour.registrations.filter(status__in=RECIPIENT_STATUSES)
 
 
 @transaction.atomic

@@ -13,8 +13,9 @@ from apps.common.errors import ConflictError, InvalidInputError
 from apps.common.formatting import format_amount
 from apps.common.match_requests import RequestStatus
 from apps.matches.services import set_request_status, withdraw_requests
+from apps.notifications.live_updates import publish_invalidation
 from apps.notifications.models import NotificationScreen, NotificationType
-from apps.notifications.services import notify_each_user
+from apps.notifications.services import notify_each_user, notify_users
 from apps.registrations.models import TransportMode
 from apps.registrations.services import replace_choice
 from apps.tours.models import Tour
@@ -50,6 +51,24 @@ def update_car(*, tour: Tour, carpool: Carpool, changes: Mapping[str, Any]) -> N
         notify_occupants(
             car=car, texts=texts, actor=car.driver, notification_type=NotificationType.CAR_CHANGE
         )
+    elif changed_fields:
+        publish_invalidation(user_ids=[passenger.id for passenger in carpool.passengers])
+    if changed_fields & {"total_cost", "departure_city"}:
+        notify_requesters(tour=tour, carpool=carpool)
+
+
+def notify_requesters(*, tour: Tour, carpool: Carpool) -> None:
+    """Tell the golfers with a pending seat the new terms, on which the driver can now accept them."""
+    car = carpool.car
+    notify_users(
+        user_ids=car.seats.filter(status=RequestStatus.REQUESTED).values_list("user_id", flat=True),
+        text=f"{car.driver.name} changed the car for {tour.title}. It leaves from {car.departure_city}, "
+        f"and your share would be {format_amount(carpool.next_share_amount)}.",
+        notification_type=NotificationType.CAR_CHANGE,
+        screen=NotificationScreen.CARPOOL,
+        tour_id=tour.id,
+        ref_id=car.id,
+    )
 
 
 def cancel_car(*, tour: Tour, carpool: Carpool, actor: User) -> None:
@@ -59,7 +78,7 @@ def cancel_car(*, tour: Tour, carpool: Carpool, actor: User) -> None:
     text = f"{car.driver.name}'s car for {tour.title} was cancelled."
     for seat in carpool.seats:
         vacate_seat(seat=seat)
-    texts = {seat.user_id: text for seat in carpool.seats}
+    texts = {seat.user_id: text + describe_restored_fee(tour=tour, seat=seat) for seat in carpool.seats}
     notify_occupants(car=car, texts=texts, actor=actor, notification_type=NotificationType.CANCELLED)
     withdraw_seat_requests(tour=tour, condition=Q(car=car), golfer_id=car.driver_id, text=text)
 
@@ -96,6 +115,7 @@ def cancel_seat(*, tour: Tour, seat: CarSeat, actor: User) -> None:
     share_text = f"Each share is now {format_amount(carpool.calculate_share_after(occupant_change=-1))}."
     texts = {other.user_id: f"{seat.user.name} left {car_text}. {share_text}" for other in carpool.seats}
     texts[seat.user_id] = f"{actor.name} cancelled your seat in {car_text}."
+    texts[seat.user_id] += describe_restored_fee(tour=tour, seat=seat)
     notify_occupants(car=carpool.car, texts=texts, actor=actor, notification_type=NotificationType.CANCELLED)
 
 
@@ -124,6 +144,13 @@ def vacate_seat(*, seat: CarSeat) -> None:
         field_name="transport_mode",
         value=seat.previous_transport_mode,
     )
+
+
+def describe_restored_fee(*, tour: Tour, seat: CarSeat) -> str:
+    """Return a sentence to append when `vacate_seat` puts a fee back on the invoice, and otherwise ""."""
+    if seat.previous_transport_mode != TransportMode.ORGANISER:
+        return ""
+    return f" You are back on organiser transport, at {format_amount(tour.organiser_transport_fee)}."
 
 
 def withdraw_own_seat_requests(*, tour: Tour, user: User) -> None:

@@ -7,6 +7,7 @@ from django.db.models import Q
 
 from apps.accounts.models import User
 from apps.common.errors import ConflictError, ForbiddenError
+from apps.common.formatting import format_time
 from apps.common.match_requests import RequestStatus
 from apps.flights.models import Flight, FlightMember
 from apps.flights.selectors import FlightRoster, get_roster, select_accepted_members, select_members
@@ -41,6 +42,8 @@ def accept_member(*, tour: Tour, member: FlightMember, actor: User) -> None:
     course_name = member.stop.course_name
     texts = dict.fromkeys(roster.user_ids, f"{member.user.name} joined your flight at {course_name}.")
     texts[member.user_id] = f"You are in {member.flight.creator.name}'s flight at {course_name}."
+    if roster.flight.tee_time is not None:
+        texts[member.user_id] += f" You tee off at {format_time(roster.flight.tee_time)}."
     notify_members(
         flight=roster.flight, texts=texts, actor=actor, notification_type=NotificationType.ACCEPTED
     )
@@ -49,7 +52,9 @@ def accept_member(*, tour: Tour, member: FlightMember, actor: User) -> None:
 def cancel_member(*, tour: Tour, member: FlightMember, actor: User) -> None:
     """Cancel an accepted membership on behalf of the member or the flight's creator."""
     if member.is_drawn and actor.id != member.user_id:
-        raise ForbiddenError("member_drawn", "The organiser placed this golfer, so only they can move them.")
+        raise ForbiddenError(
+            "member_drawn", "The organiser placed this golfer here. Ask the organiser to move them."
+        )
     remove_member(tour=tour, member=member, actor=actor)
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.db.models import Exists, OuterRef, QuerySet
 
+from apps.accounts.models import User
 from apps.common.errors import ConflictError, NotFoundError
 from apps.registrations.models import Registration, RegistrationStatus, StopChoice
 from apps.tours.models import Tour
@@ -54,6 +55,18 @@ def get_participant(*, tour_id: UUID, user_id: UUID) -> Registration:
         raise ConflictError(
             "not_registered", "Only golfers with a confirmed place on this tour can do this."
         ) from None
+
+
+def get_participating_golfer(*, tour_id: UUID, user_id: UUID, actor: User) -> User:
+    """Return the user of a submitted registration. The refusal says whether it is `actor` who has none."""
+    if user_id == actor.id:
+        return get_participant(tour_id=tour_id, user_id=user_id).user
+    registration = (
+        select_participants().select_related("user").filter(tour_id=tour_id, user_id=user_id).first()
+    )
+    if registration is None:
+        raise ConflictError("not_registered", "This golfer does not have a place on the tour.")
+    return registration.user
 
 
 def select_stop_choices() -> QuerySet[StopChoice]:

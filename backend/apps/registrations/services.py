@@ -117,3 +117,9 @@ def replace_choice(*, tour_id: UUID, user_id: UUID, field_name: str, value: str)
     if previous_value != value:
         registrations.update(**{field_name: value}, updated_at=timezone.now())
     return previous_value
+
+
+def lock_drafts(*, tour: Tour) -> None:
+    """Wait for the autosaves of `tour`, which take no tour lock, and block new ones until the commit."""
+    drafts = tour.registrations.filter(status=RegistrationStatus.DRAFT)
+    list(drafts.select_for_update(no_key=True).values_list("id"))

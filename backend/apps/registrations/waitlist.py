@@ -1,6 +1,7 @@
 """Promotion from the waitlist. The caller holds the tour lock."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from django.utils import timezone
 
@@ -13,11 +14,15 @@ from apps.registrations.selectors import count_places_left, select_waitlist
 from apps.tours.models import Tour, TourStatus
 
 
-def promote_waitlist(*, tour: Tour) -> None:
-    """Fill the free places in waitlist order. After the deadline an organiser promotes by hand instead."""
-    if tour.status == TourStatus.OPEN:
-        waitlist = select_waitlist(tour_id=tour.id)
-        give_places(tour=tour, registrations=list(waitlist[: count_places_left(tour=tour)]))
+def promote_waitlist(*, tour: Tour) -> list[UUID]:
+    """Fill the free places in waitlist order, and return the ids of the promoted users.
+
+    After the deadline an organiser promotes by hand instead, and only the positions are refreshed.
+    """
+    place_count = count_places_left(tour=tour) if tour.status == TourStatus.OPEN else 0
+    registrations = list(select_waitlist(tour_id=tour.id)[:place_count])
+    give_places(tour=tour, registrations=registrations)
+    return [registration.user_id for registration in registrations]
 
 
 def promote_registration(*, registration: Registration) -> None:

@@ -4,6 +4,8 @@ from apps.common.errors import ConflictError
 from apps.tours.models import Tour, TourStatus
 from apps.tours.selectors import get_tour, select_published_tours
 
+CANCELLED_MESSAGE = "This tour was cancelled."
+
 
 def lock_tour(*, tour_id: UUID, include_drafts: bool = False) -> Tour:
     """Serialise the writes to one tour until the current transaction ends.
@@ -19,13 +21,16 @@ def require_open_registration(*, tour: Tour, by_organiser: bool = False) -> None
     if by_organiser:
         require_active_tour(tour=tour)
     elif tour.status != TourStatus.OPEN:
-        raise ConflictError("registration_closed", "Registration closed")
+        is_cancelled = tour.status == TourStatus.CANCELLED
+        raise ConflictError(
+            "registration_closed", CANCELLED_MESSAGE if is_cancelled else "Registration closed"
+        )
 
 
 def require_active_tour(*, tour: Tour) -> None:
     """Refuse a change, such as a cancellation, that stays possible after the deadline."""
     if tour.status == TourStatus.CANCELLED:
-        raise ConflictError("tour_cancelled", "This tour was cancelled.")
+        raise ConflictError("tour_cancelled", CANCELLED_MESSAGE)
     if tour.status == TourStatus.COMPLETED:
         raise ConflictError("tour_completed", "This tour is over, so it can no longer be changed.")
 

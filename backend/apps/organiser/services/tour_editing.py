@@ -26,7 +26,7 @@ from apps.organiser.services.tour_content import (
 from apps.organiser.services.tour_validation import validate_tour_content
 from apps.registrations.models import RegistrationStatus
 from apps.registrations.selectors import select_active_registrations, select_waitlist
-from apps.registrations.services import add_default_stop_choices
+from apps.registrations.services import add_default_stop_choices, lock_drafts
 from apps.registrations.waitlist import promote_waitlist
 from apps.tours.models import Tour, TourStatus
 from apps.tours.services import lock_tour, require_active_tour
@@ -108,6 +108,7 @@ def update_tour(*, tour_id: UUID, version: int, changes: Mapping[str, Any]) -> T
         return TourEditImpact()
     if version != tour.version:
         raise ConflictError("tour_outdated", "Another organiser has changed this tour since you opened it.")
+    lock_drafts(tour=tour)
     validate_tour_content(content=edited)
     impact = apply_edit(previous=previous, edited=edited)
     notify_affected_golfers(tour=edited.tour, impact=impact)

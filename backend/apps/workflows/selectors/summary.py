@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from apps.announcements.models import Announcement
+from apps.announcements.services import RECIPIENT_STATUSES
 from apps.invoices.calculation import calculate_invoice
 from apps.payments.selectors import load_payments
 from apps.registrations.selectors import get_registration, get_waitlist_position, load_stop_choices
@@ -61,5 +62,5 @@ def build_summary(*, tour_id: UUID, user_id: UUID) -> Summary:
             build_my_flight(user_id=user_id, roster=roster)
             for roster in arrangements.flight_by_stop_id.values()
         ],
-        announcements=list(tour.announcements.all()),
+        announcements=list(tour.announcements.all()) if registration.status in RECIPIENT_STATUSES else [],
     )

@@ -2,11 +2,13 @@ from django.db import transaction
 from django.db.models import Q
 
 from apps.accounts.models import SignInState, User
+from apps.accounts.services import lock_account
 from apps.accounts.sessions import revoke_sessions
+from apps.groups.selectors import select_invitations
 from apps.groups.services import release_group_membership, remove_invitations
 from apps.invoices.selectors import build_invoice
 from apps.registrations.models import StopChoice
-from apps.registrations.selectors import get_registration, select_active_registrations
+from apps.registrations.selectors import get_registration
 from apps.tours.models import Tour
 from apps.tours.services import lock_tour
 from apps.workflows.services.registration import cancel_registration
@@ -20,22 +22,26 @@ def delete_account(*, user: User) -> None:
 
     The row stays without it, because past tours and the payment ledger refer to it.
     """
-    registered_tour_ids = set(
-        select_active_registrations().filter(user=user).values_list("tour_id", flat=True)
-    )
-    tours = Tour.objects.filter(
-        Q(id__in=registered_tour_ids) | Q(id__in=user.group_memberships.values("tour_id"))
-    )
-    # Taking the locks in one order keeps two deletions from deadlocking.
-    for tour_id in tours.order_by("id").values_list("id", flat=True):
-        tour = lock_tour(tour_id=tour_id)
+    user = lock_account(user=user)
+    for tour in lock_related_tours(user=user):
         if tour.is_active:
             release_group_membership(tour=tour, user=user)
-            if tour_id in registered_tour_ids:
-                cancel_registration(tour_id=tour_id, user=user)
+            if tour.registrations.filter(user=user).exists():
+                cancel_registration(tour_id=tour.id, user=user)
     remove_invitations(user=user)
     keep_payer_of_open_balances(user=user)
     erase_personal_data(user=user)
+
+
+def lock_related_tours(*, user: User) -> list[Tour]:
+    """Lock each tour with a row of `user`. A cancelled registration counts, because it can get a payment."""
+    tours = Tour.objects.filter(
+        Q(id__in=user.registrations.values("tour_id"))
+        | Q(id__in=user.group_memberships.values("tour_id"))
+        | Q(id__in=select_invitations().filter(invited_phone=user.phone).values("tour_id"))
+    )
+    # Taking the locks in one order keeps two deletions from deadlocking.
+    return [lock_tour(tour_id=tour_id) for tour_id in tours.order_by("id").values_list("id", flat=True)]
 
 
 def keep_payer_of_open_balances(*, user: User) -> None:

@@ -15,7 +15,7 @@ from apps.carpools.selectors import find_carpool, get_carpool
 from apps.carpools.services import accept_seat, cancel_seat
 from apps.common.errors import ConflictError, InvalidInputError, NotFoundError
 from apps.common.match_requests import RequestStatus
-from apps.registrations.selectors import get_participant
+from apps.registrations.selectors import get_participating_golfer
 from apps.rooms.models import RoomShare
 from apps.rooms.selectors import select_room_shares
 from apps.rooms.services import accept_room_share, cancel_room_share
@@ -28,7 +28,7 @@ def assign_car(
 ) -> None:
     """Seat `user_id` in `car_id`, or with None take them out of their seat."""
     require_allowed(user_ids=[user_id], allowed_user_ids=allowed_user_ids)
-    passenger = get_participant(tour_id=tour.id, user_id=user_id).user
+    passenger = get_participating_golfer(tour_id=tour.id, user_id=user_id, actor=actor)
     current_carpool = find_carpool(tour_id=tour.id, user_id=user_id)
     if current_carpool is not None:
         if current_carpool.car.id == car_id:
@@ -63,7 +63,9 @@ def assign_room(
         raise InvalidInputError({"partner_id": "Choose two different golfers."})
     pair_ids = {user_id} if partner_id is None else {user_id, partner_id}
     require_allowed(user_ids=pair_ids, allowed_user_ids=allowed_user_ids)
-    golfers = [get_participant(tour_id=tour.id, user_id=golfer_id).user for golfer_id in pair_ids]
+    golfers = [
+        get_participating_golfer(tour_id=tour.id, user_id=golfer_id, actor=actor) for golfer_id in pair_ids
+    ]
     if partner_id is not None and not is_same_gender_pair(*golfers):
         raise ConflictError(
             "room_needs_consent", "These two cannot be assigned one room. In a group, one can ask the other."

@@ -12,6 +12,7 @@ from apps.common.formatting import format_amount
 from apps.registrations.models import Registration, RoomType, TransportMode
 from apps.rooms.selectors import find_room_occupant
 from apps.rooms.services import release_room
+from apps.workflows.services.group_updates import publish_to_group_mates
 
 
 def resolve_contradictions(
@@ -37,6 +38,8 @@ def resolve_contradictions(
         release_carpool(tour=tour, user=user, actor=actor)
     if gives_up_sharing:
         release_room(tour=tour, user=user, actor=actor)
+    if conflicts:
+        publish_to_group_mates(tour_id=tour.id, user_ids=[user.id])
 
 
 def find_car_conflict(registration: Registration) -> ArrangementConflict | None:

@@ -16,12 +16,14 @@ from apps.flights.services import create_flight
 from apps.registrations.selectors import get_participant
 from apps.tours.selectors import get_stop
 from apps.tours.services import lock_open_tour, lock_tour, require_active_tour
+from apps.workflows.services.group_updates import publish_to_group_mates
 
 
 @transaction.atomic
 def create_own_car(*, tour_id: UUID, driver: User, details: Mapping[str, Any]) -> Car:
     tour = lock_open_tour(tour_id=tour_id)
     get_participant(tour_id=tour_id, user_id=driver.id)
+    publish_to_group_mates(tour_id=tour_id, user_ids=[driver.id])
     return create_car(tour=tour, driver=driver, details=details)
 
 
@@ -30,6 +32,7 @@ def edit_own_car(*, car_id: UUID, driver: User, changes: Mapping[str, Any]) -> C
     tour = lock_open_tour(tour_id=get_own_car(car_id=car_id, driver=driver).tour_id)
     carpool = get_carpool(car_id=car_id)
     update_car(tour=tour, carpool=carpool, changes=changes)
+    publish_to_group_mates(tour_id=tour.id, user_ids=[driver.id])
     return carpool.car
 
 
@@ -39,6 +42,7 @@ def cancel_own_car(*, car_id: UUID, driver: User) -> None:
     if not get_car(car_id=car_id).is_cancelled:
         require_active_tour(tour=tour)
         cancel_car(tour=tour, carpool=get_carpool(car_id=car_id), actor=driver)
+        publish_to_group_mates(tour_id=tour.id, user_ids=[driver.id])
 
 
 def get_own_car(*, car_id: UUID, driver: User) -> Car:

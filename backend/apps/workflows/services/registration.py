@@ -8,7 +8,9 @@ from django.db import transaction
 from django.utils import timezone
 
 from apps.accounts.models import User
+from apps.accounts.services import lock_account
 from apps.carpools.services import release_carpool
+from apps.common.errors import ConflictError
 from apps.flights.services import release_flights
 from apps.groups.services import release_group_membership
 from apps.registrations.models import Registration, RegistrationStatus
@@ -19,22 +21,25 @@ from apps.rooms.services import release_room
 from apps.tours.models import TourStatus
 from apps.tours.services import lock_tour, require_active_tour, require_open_registration
 from apps.workflows.services.contradictions import resolve_contradictions
+from apps.workflows.services.group_updates import publish_to_group_mates
 from apps.workflows.services.registration_notifications import (
     notify_late_cancellation,
     notify_organiser_action,
-    publish_progress,
 )
+
+EDIT_ACTION = "changed your choices for"
 
 
 @transaction.atomic
 def start_registration(*, tour_id: UUID, user: User, organiser: User | None = None) -> Registration:
     """Create a draft, or return the existing registration. A golfer who calls this has accepted the notes."""
+    lock_account(user=user)
     tour = lock_tour(tour_id=tour_id)
     registration = select_active_registrations().filter(tour=tour, user=user).first()
     if registration is None:
         require_open_registration(tour=tour, by_organiser=organiser is not None)
         registration = create_registration(tour=tour, user=user, notes_accepted=organiser is None)
-        publish_progress(registration=registration)
+        publish_to_group_mates(tour_id=tour_id, user_ids=[user.id])
     elif organiser is None and registration.notes_accepted_at is None:
         registration.notes_accepted_at = timezone.now()
         registration.save(update_fields=["notes_accepted_at"])
@@ -54,9 +59,12 @@ def save_registration(
         draft = drafts.select_related("tour").select_for_update(of=["self"], no_key=True).first()
         if draft is not None:
             require_open_registration(tour=draft.tour, by_organiser=organiser is not None)
-            update_registration(registration=draft, changes=field_changes)
+            has_changed = update_registration(registration=draft, changes=field_changes)
+            # A draft that the organiser started is announced when they submit it.
+            if has_changed and organiser is not None and draft.notes_accepted_at is not None:
+                notify_organiser_action(registration=draft, organiser=organiser, action=EDIT_ACTION)
             if "current_step" in field_changes:
-                publish_progress(registration=draft)
+                publish_to_group_mates(tour_id=tour_id, user_ids=[user.id])
             return draft
 
     with transaction.atomic():
@@ -71,9 +79,7 @@ def save_registration(
         )
         has_changed = update_registration(registration=registration, changes=field_changes)
         if has_changed and organiser is not None:
-            notify_organiser_action(
-                registration=registration, organiser=organiser, action="changed your choices for"
-            )
+            notify_organiser_action(registration=registration, organiser=organiser, action=EDIT_ACTION)
         return registration
 
 
@@ -84,8 +90,10 @@ def submit_registration(*, tour_id: UUID, user: User, organiser: User | None = N
     if registration.status != RegistrationStatus.DRAFT:
         return registration
     require_open_registration(tour=tour, by_organiser=organiser is not None)
+    if organiser is None and registration.notes_accepted_at is None:
+        raise ConflictError("notes_not_accepted", "Read and accept the important notes first.")
     submit_draft(registration=registration)
-    publish_progress(registration=registration)
+    publish_to_group_mates(tour_id=tour_id, user_ids=[user.id])
     if organiser is not None:
         is_waitlisted = registration.status == RegistrationStatus.WAITLISTED
         action = "put you on the waitlist for" if is_waitlisted else "registered you for"
@@ -110,7 +118,8 @@ def cancel_registration(*, tour_id: UUID, user: User, organiser: User | None = N
     release_group_membership(tour=tour, user=user)
     registration.status = RegistrationStatus.CANCELLED
     registration.save(update_fields=["status", "updated_at"])
-    promote_waitlist(tour=tour)
+    promoted_user_ids = promote_waitlist(tour=tour)
+    publish_to_group_mates(tour_id=tour_id, user_ids=promoted_user_ids)
 
     if organiser is not None:
         notify_organiser_action(

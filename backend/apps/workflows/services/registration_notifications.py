@@ -1,18 +1,7 @@
 from apps.accounts.models import Role, User
-from apps.groups.selectors import select_joined_members
-from apps.notifications.live_updates import publish_invalidation
 from apps.notifications.models import Notification, NotificationScreen, NotificationType
 from apps.notifications.services import notify_users
-from apps.registrations.models import Registration
-
-
-def publish_progress(*, registration: Registration) -> None:
-    """Refresh the Group screen of the golfer's group mates, which shows each member's step."""
-    group_mates = select_joined_members().filter(
-        tour_id=registration.tour_id, group__members__user_id=registration.user_id
-    )
-    user_ids = set(group_mates.values_list("user__id", flat=True))
-    publish_invalidation(user_ids=user_ids - {registration.user_id})
+from apps.registrations.models import Registration, RegistrationStatus
 
 
 def notify_organiser_action(*, registration: Registration, organiser: User, action: str) -> None:
@@ -21,12 +10,15 @@ def notify_organiser_action(*, registration: Registration, organiser: User, acti
         return
     text = f"{organiser.name}, the organiser, {action} {registration.tour.title}."
     # The wizard saves after every tap, which must not fill the golfer's list with copies.
-    Notification.objects.filter(user_id=registration.user_id, text=text, read=False).delete()
+    Notification.objects.filter(
+        user_id=registration.user_id, tour_id=registration.tour_id, text=text, read=False
+    ).delete()
+    is_draft = registration.status == RegistrationStatus.DRAFT
     notify_users(
         user_ids=[registration.user_id],
         text=text,
         notification_type=NotificationType.REGISTRATION_CHANGE,
-        screen=NotificationScreen.SUMMARY,
+        screen=NotificationScreen.WIZARD if is_draft else NotificationScreen.SUMMARY,
         tour_id=registration.tour_id,
         ref_id=registration.id,
     )

@@ -27,6 +27,7 @@ from apps.tours.models import Tour
 from apps.tours.services import lock_tour, require_active_tour, require_open_registration
 from apps.workflows.selectors.arrangements import find_group_roster
 from apps.workflows.selectors.room_options import is_same_gender_pair
+from apps.workflows.services.group_updates import publish_to_group_mates
 
 Request = TypeVar("Request", CarSeat, FlightMember, RoomShare)
 
@@ -81,6 +82,11 @@ ROOM_HANDLER = MatchHandler(
 )
 
 
+def accept_request(*, handler: MatchHandler[Request], tour: Tour, request: Request, actor: User) -> None:
+    handler.accept(tour, request, actor)
+    publish_to_group_mates(tour_id=tour.id, user_ids=[request.sender_id, request.recipient_id])
+
+
 @transaction.atomic
 def answer_request(
     *, handler: MatchHandler[Request], request_id: UUID, action: RequestAction, actor: User
@@ -100,12 +106,13 @@ def answer_request(
         return request
     if action == RequestAction.ACCEPT:
         require_open_registration(tour=tour)
-        handler.accept(tour, request, actor)
+        accept_request(handler=handler, tour=tour, request=request, actor=actor)
         return request
 
     require_active_tour(tour=tour)
     if request.status == RequestStatus.ACCEPTED:
         handler.cancel(tour, request, actor)
+        publish_to_group_mates(tour_id=tour.id, user_ids=[request.sender_id, request.recipient_id])
         return request
     set_request_status(request=request, status=TARGET_STATUSES[action])
     is_declined = action == RequestAction.DECLINE

@@ -18,7 +18,7 @@ from apps.flights.selectors import get_flight, get_roster
 from apps.flights.services import require_open_spot
 from apps.notifications.models import NotificationType
 from apps.notifications.services import notify_users
-from apps.registrations.selectors import get_participant
+from apps.registrations.selectors import get_participant, get_participating_golfer
 from apps.rooms.models import RoomShare
 from apps.rooms.services import require_no_room_mate
 from apps.tours.models import Tour
@@ -30,6 +30,7 @@ from apps.workflows.services.request_answers import (
     SEAT_HANDLER,
     MatchHandler,
     Request,
+    accept_request,
     require_eligible_room_mates,
 )
 
@@ -82,7 +83,7 @@ def send_room_request(*, tour_id: UUID, actor: User, partner_id: UUID) -> RoomSh
     if partner_id == actor.id:
         raise InvalidInputError({"partner_id": "Choose another golfer as your room-mate."})
     get_participant(tour_id=tour_id, user_id=actor.id)
-    partner = get_participant(tour_id=tour_id, user_id=partner_id).user
+    partner = get_participating_golfer(tour_id=tour_id, user_id=partner_id, actor=actor)
     require_eligible_room_mates(tour=tour, requester=actor, partner=partner)
     return send_request(
         handler=ROOM_HANDLER,
@@ -101,7 +102,7 @@ def get_guest(*, tour: Tour, actor: User, host_id: UUID, user_id: UUID | None) -
         raise ForbiddenError("not_host", "Only the driver or the flight's creator can offer a place.")
     if guest_id == host_id:
         raise ConflictError("already_host", "You already have a place here.")
-    return get_participant(tour_id=tour.id, user_id=guest_id).user
+    return get_participating_golfer(tour_id=tour.id, user_id=guest_id, actor=actor)
 
 
 def send_request(
@@ -118,7 +119,7 @@ def send_request(
     for earlier in earlier_requests:
         if earlier.status == RequestStatus.REQUESTED and earlier.recipient_id == actor.id:
             # Both golfers have now asked for the same arrangement.
-            handler.accept(request.tour, earlier, actor)
+            accept_request(handler=handler, tour=request.tour, request=earlier, actor=actor)
         if earlier.status in ACTIVE_STATUSES:
             return earlier
 

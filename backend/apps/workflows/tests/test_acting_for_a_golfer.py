@@ -111,3 +111,17 @@ def test_an_organiser_cannot_pair_a_mixed_pair(call_console, ayesha, bilal):
     response = call_console("post", "assign-room", userId=ayesha.id, partnerId=bilal.id)
 
     assert get_refusal(response) == (409, "room_needs_consent")
+
+
+def test_an_edit_of_the_golfers_own_draft_notifies_them(call_console, create_golfer):
+    golfer = create_golfer(status="draft")
+
+    call_console("patch", f"golfers/{golfer.id}/registration", roomType="single")
+
+    assert golfer.user.notifications.get().screen == "wizard"
+
+
+def test_a_golfer_cannot_submit_the_organisers_draft_before_accepting_the_notes(create_golfer):
+    golfer = create_golfer(status="draft", notes_accepted_at=None)
+
+    assert get_refusal(golfer.post("registration/submit")) == (409, "notes_not_accepted")

@@ -121,3 +121,21 @@ def test_a_car_outside_the_limits_is_refused(bilal, details):
     response = bilal.post("cars", **{"seatsTotal": 3, "totalCost": 100, "departureCity": "Lahore", **details})
 
     assert [error["field"] for error in response.json()["fieldErrors"]] == list(details)
+
+
+def test_a_new_cost_is_told_to_a_golfer_who_asked_for_a_seat(bilal, omar):
+    car_id = bilal.create_car()
+    omar.request_seat(car_id)
+
+    bilal.client.patch(f"/api/v1/cars/{car_id}", {"totalCost": 60_000})
+
+    assert omar.list_notification_texts()[-1].endswith("your share would be PKR 30,000.")
+
+
+def test_a_passenger_is_told_when_a_cancelled_car_restores_the_transport_fee(bilal, create_golfer):
+    passenger = create_golfer(transport_mode="organiser")
+    bilal.accept(passenger.request_seat(bilal.create_car()))
+
+    bilal.post("registration/cancel")
+
+    assert passenger.list_notification_texts()[-1].endswith("back on organiser transport, at PKR 6,000.")

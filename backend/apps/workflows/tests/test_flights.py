@@ -78,3 +78,12 @@ def test_a_creator_cannot_remove_a_drawn_golfer(bilal, omar):
     FlightMember.objects.filter(user=omar.user).update(is_drawn=True)
 
     assert get_refusal(bilal.answer(membership, "cancel")) == (403, "member_drawn")
+
+
+def test_a_golfer_who_joins_a_published_flight_is_told_its_tee_time(tour, bilal, omar):
+    request = omar.request_flight(bilal.create_flight())
+    tour.flights.update(tee_time="07:40")
+
+    bilal.accept(request)
+
+    assert omar.list_notification_texts()[-1].endswith("You tee off at 7:40 am.")

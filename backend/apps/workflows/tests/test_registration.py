@@ -173,3 +173,21 @@ def test_a_draft_carries_over_the_choices_of_the_last_tour(tour, newcomer):
         (choice["holes"], choice["caddyCategoryId"], choice["equipment"]) for choice in draft["stopChoices"]
     ]
     assert choices == [(9, str(same_category.id), "cart")] * 2
+
+
+def test_an_edit_on_a_cancelled_tour_names_the_cancellation(tour, bilal):
+    tour.state = "cancelled"
+    tour.save()
+
+    assert bilal.edit_registration(roomType="single").json()["message"] == "This tour was cancelled."
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_count"), [("submitted", 1), ("waitlisted", 1), ("draft", 0), ("cancelled", 0)]
+)
+def test_only_the_recipients_of_an_announcement_can_read_it(
+    tour, organiser, create_golfer, status, expected_count
+):
+    tour.announcements.create(author=organiser.user, text="The gate code is 4411.")
+
+    assert len(create_golfer(status=status).get("summary")["announcements"]) == expected_count

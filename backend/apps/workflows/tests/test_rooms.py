@@ -62,3 +62,9 @@ def test_a_mixed_pair_cannot_accept_after_one_left_the_group(ayesha, bilal):
     bilal.post("group/leave")
 
     assert get_refusal(bilal.answer(request, "accept")) == (409, "room_not_eligible")
+
+
+def test_a_request_to_a_golfer_who_withdrew_says_that_they_have_no_place(bilal, omar):
+    omar.post("registration/cancel")
+
+    assert bilal.request_room(omar).json()["message"] == "This golfer does not have a place on the tour."
