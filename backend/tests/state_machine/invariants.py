@@ -29,6 +29,7 @@ def check_flights(tour):
         user_ids = [member.user_id for member in members if member.flight_id == flight.id]
         assert flight.creator_id in user_ids
         assert len(user_ids) <= 4
+    assert_no_duplicates(list(tour.flights.exclude(tee_time=None).values_list("stop_id", "tee_time")))
 
 
 def check_rooms_and_invoices(tour, participants):
@@ -57,10 +58,16 @@ def check_capacity(tour, participants):
         assert not tour.registrations.filter(status="waitlisted").exists()
 
 
+def check_deleted_accounts(tour):
+    assert not tour.registrations.filter(user__phone="").exclude(status="cancelled").exists()
+    assert not tour.groups.filter(members__user__phone="", members__status="joined").exists()
+
+
 def check_invariants(tour):
     participants = {each.user_id: each for each in tour.registrations.filter(status="submitted")}
     check_only_participants_take_part(tour, participants)
     check_capacity(tour, participants)
+    check_deleted_accounts(tour)
     check_cars(tour, participants)
     check_flights(tour)
     check_rooms_and_invoices(tour, participants)

@@ -37,17 +37,18 @@ def list_car_options(*, registrations: Sequence[Registration], selection: Select
         .annotate(occupant_count=Count("seats"))
         .filter(occupant_count__lte=F("seats_total"))
         .values_list(
-            *(
-                "id",
-                "tour_id",
-                "departure_city",
-                "total_cost",
-                "seats_total",
-                "occupant_count",
-                "note",
-                "created_at",
-            ),
-            *("driver_id", "driver__name", "driver__club_name", "driver__handicap"),
+            "id",
+            "tour_id",
+            "departure_city",
+            "total_cost",
+            "seats_total",
+            "occupant_count",
+            "note",
+            "created_at",
+            "driver_id",
+            "driver__name",
+            "driver__club_name",
+            "driver__handicap",
             named=True,
         )
     )

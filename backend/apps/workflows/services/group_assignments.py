@@ -96,9 +96,12 @@ def plan_stop(*, stop: Stop, golfer_ids: Sequence[UUID], rosters: Sequence[Fligh
         return StopPlan(
             Flight(tour_id=stop.tour_id, stop=stop, creator_id=movable_ids[0]), True, movable_ids, []
         )
-    largest, *others = sorted(own_rosters, key=lambda roster: roster.open_spot_count)
-    joining_ids = [golfer_id for golfer_id in movable_ids if golfer_id not in largest.user_ids]
-    return StopPlan(largest.flight, False, joining_ids, [roster.flight for roster in others])
+    # A flight with a published tee time is kept before a larger one, so that nobody loses their time.
+    target, *others = sorted(
+        own_rosters, key=lambda roster: (roster.flight.tee_time is None, roster.open_spot_count)
+    )
+    joining_ids = [golfer_id for golfer_id in movable_ids if golfer_id not in target.user_ids]
+    return StopPlan(target.flight, False, joining_ids, [roster.flight for roster in others])
 
 
 def apply_plans(*, tour: Tour, plans: Sequence[StopPlan], leader: User) -> None:
@@ -128,9 +131,12 @@ def apply_plans(*, tour: Tour, plans: Sequence[StopPlan], leader: User) -> None:
         for plan in plans
         for user_id in plan.joining_ids
     )
+    text = f"{leader.name} put your group in one flight on {tour.title}."
+    if any(plan.flight.tee_time is not None for plan in plans):
+        text += " Check your tee times, which may have changed."
     notify_users(
         user_ids=affected_ids - {leader.id},
-        text=f"{leader.name} put your group in one flight on {tour.title}.",
+        text=text,
         notification_type=NotificationType.FLIGHT_CHANGE,
         screen=NotificationScreen.FLIGHTS,
         tour_id=tour.id,

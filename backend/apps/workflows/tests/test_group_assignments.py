@@ -136,3 +136,22 @@ def test_a_member_keeps_a_flight_with_a_golfer_outside_the_group(leader, omar, h
 
     assert [golfer["name"] for golfer in result["keptGolfers"]] == ["Omar"]
     assert list_flightmate_names(omar) == [["Hamza", "Omar"], ["Bilal", "Omar", "Zain"]]
+
+
+@pytest.fixture
+def merged_published_flights(tour, bilal, omar, hamza):
+    """Bilal merges Omar's flight, which has a tee time, with his own and Hamza's, which has none."""
+    create_group(bilal, omar, hamza)
+    tour.flights.filter(id=omar.create_flight()).update(tee_time="07:40")
+    bilal.accept(hamza.request_flight(bilal.create_flight()))
+    bilal.post("group/assign-flights")
+
+
+def test_one_flight_for_the_group_keeps_a_published_tee_time(merged_published_flights, omar):
+    assert "07:40:00" in [flight["teeTime"] for flight in omar.get("summary")["flights"]]
+
+
+def test_a_member_who_is_moved_to_a_published_flight_is_told_to_check_the_time(
+    merged_published_flights, hamza
+):
+    assert hamza.list_notification_texts()[-1].endswith("Check your tee times, which may have changed.")
