@@ -4,6 +4,10 @@ import {
   deferredInviteSlice,
   storedDeferredInviteSchema,
 } from '@/features/groups/invite/deferredInviteSlice';
+import {
+  announcementDraftsSlice,
+  storedAnnouncementDraftsSchema,
+} from '@/features/organiser/announcements/announcementDraftsSlice';
 import { pushSlice, storedPushSchema } from '@/lib/push/pushSlice';
 import { sessionSlice, storedSessionSchema } from '@/lib/session/sessionSlice';
 import { queueSlice } from '@/lib/sync/queueSlice';
@@ -17,6 +21,10 @@ import { preferencesSlice, storedPreferencesSchema } from './preferencesSlice';
 /** A persisted reducer holds its own storage writer, so each store needs new ones. */
 export function createRootReducer() {
   return combineReducers({
+    announcementDrafts: persistSlice(
+      { key: 'announcementDrafts', version: 1, schema: storedAnnouncementDraftsSchema },
+      announcementDraftsSlice.reducer,
+    ),
     api: createApiCacheReducer(),
     deferredInvite: persistSlice(
       { key: 'deferredInvite', version: 1, schema: storedDeferredInviteSchema },

@@ -13,6 +13,8 @@ import {
 import { formatDateTime, formatHandicap, GENDER_LABELS, joinDetails } from '@/lib/formatting';
 import { QueryScreen } from '@/lib/query/QueryScreen';
 
+import { GolferFooter } from '../golfers/GolferFooter';
+import { ManageGolferSection } from '../golfers/ManageGolferSection';
 import { ContactSection } from './ContactSection';
 import { RegistrationStatusBadge } from './RegistrationStatusBadge';
 import { RoundsSection } from './RoundsSection';
@@ -26,12 +28,14 @@ export function RegistrationDetailScreen() {
     <QueryScreen
       title={registrationQuery.currentData?.tour.title ?? 'Registration'}
       query={registrationQuery}
+      renderFooter={(registration) => <GolferFooter registration={registration} />}
     >
       {(registration) => (
         <>
           <GolferHeading registration={registration} />
           <ContactSection user={registration.user} />
           {registration.status !== 'cancelled' && <TravelSection registration={registration} />}
+          <ManageGolferSection registration={registration} />
           {registration.status !== 'cancelled' && <RoundsSection registration={registration} />}
           <InvoiceSections invoice={registration.invoice} />
         </>

@@ -9,6 +9,9 @@ import { formatDateRange, formatRelativeDay, joinDetails } from '@/lib/formattin
 import { QueryScreen } from '@/lib/query/QueryScreen';
 import { useIsOnline } from '@/lib/store/useIsOnline';
 
+import { AttentionSection } from '../dashboard/AttentionSection';
+import { DashboardFigures } from '../dashboard/DashboardFigures';
+import { useDashboardView, type DashboardView } from '../dashboard/useDashboardView';
 import { ExportButton } from '../exports/ExportButton';
 import { DraftChecklist } from './DraftChecklist';
 import type { StatusActionName } from './statusActions';
@@ -21,11 +24,14 @@ export function TourHubScreen() {
   const tourQuery = useGetOrganiserTourQuery({ tourId });
   const [actionName, setActionName] = useState<StatusActionName | null>(null);
   const loadedTour = tourQuery.currentData;
+  const isOnline = useIsOnline();
+  const dashboardView = useDashboardView(tourId, { skip: loadedTour?.status === 'draft' });
 
   return (
     <QueryScreen
       title="Organise"
-      query={tourQuery}
+      query={dashboardView.joinRefetch(tourQuery)}
+      banner={isOnline && !tourQuery.error && dashboardView.banner}
       headerRight={
         loadedTour && loadedTour.status !== 'draft' && <ExportButton tour={loadedTour} />
       }
@@ -39,7 +45,7 @@ export function TourHubScreen() {
           {tour.status === 'draft' ? (
             <DraftChecklist tour={tour} />
           ) : (
-            <PublishedTourContent tour={tour} />
+            <PublishedTourContent tour={tour} dashboardView={dashboardView} />
           )}
           <TourSettingsMenu tour={tour} onSelectAction={setActionName} />
           {actionName && (
@@ -74,11 +80,20 @@ function TourHeading({ tour }: { tour: OrganiserTour }) {
   );
 }
 
-function PublishedTourContent({ tour }: { tour: OrganiserTour }) {
+interface PublishedTourContentProps {
+  tour: OrganiserTour;
+  dashboardView: DashboardView;
+}
+
+function PublishedTourContent({ tour, dashboardView }: PublishedTourContentProps) {
+  const { data: dashboard, placeholder } = dashboardView;
+
   return (
     <>
       <TourCounts tour={tour} />
+      {dashboard ? <AttentionSection tour={tour} dashboard={dashboard} /> : placeholder}
       <TourMenu tour={tour} />
+      {dashboard && <DashboardFigures tour={tour} dashboard={dashboard} />}
     </>
   );
 }

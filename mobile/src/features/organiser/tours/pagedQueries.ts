@@ -5,7 +5,7 @@ import type {
   RegistrationPage,
 } from '@/lib/api/generated';
 
-const infiniteQueryOptions = {
+export const infiniteQueryOptions = {
   initialPageParam: 1,
   getNextPageParam: (lastPage: { nextPage: number | null }) => lastPage.nextPage,
 };

@@ -1,0 +1,1 @@
+export { AddGolferScreen as default } from '@/features/organiser/golfers/AddGolferScreen';

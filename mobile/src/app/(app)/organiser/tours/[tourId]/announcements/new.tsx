@@ -1,0 +1,1 @@
+export { ComposeAnnouncementScreen as default } from '@/features/organiser/announcements/ComposeAnnouncementScreen';

@@ -1,0 +1,1 @@
+export { GolferWizardScreen as default } from '@/features/organiser/golfers/GolferWizardScreen';

@@ -1,0 +1,1 @@
+export { SupplierListsScreen as default } from '@/features/organiser/suppliers/SupplierListsScreen';

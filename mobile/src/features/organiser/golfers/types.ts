@@ -1,0 +1,6 @@
+import type { OrganiserRegistration } from '@/lib/api/generated';
+
+export interface GolferSheetProps {
+  registration: OrganiserRegistration;
+  onClose: () => void;
+}
