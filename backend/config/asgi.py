@@ -1,7 +1,10 @@
+import gc
 import os
+from importlib import import_module
 from typing import Any, cast
 
 from channels.routing import ProtocolTypeRouter, URLRouter
+from django.conf import settings
 from django.core.asgi import get_asgi_application
 from django.urls import path
 
@@ -22,3 +25,8 @@ application = ProtocolTypeRouter(
         "websocket": URLRouter([websocket_route]),
     }
 )
+
+# Import every view now, then exempt the loaded code from garbage collection: a full collection would
+# otherwise scan it in the middle of a request.
+import_module(settings.ROOT_URLCONF)
+gc.freeze()

@@ -75,7 +75,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["apps.accounts.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["apps.common.parsers.BoundedJSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["apps.common.renderers.CamelCaseRenderer"],
     "DEFAULT_SCHEMA_CLASS": "apps.common.schema.ErrorAwareSchema",
     "EXCEPTION_HANDLER": "apps.common.error_responses.handle_exception",
     "JSON_UNDERSCOREIZE": {"no_underscore_before_number": True},

@@ -9,7 +9,6 @@ from django.conf import settings
 from django.core.exceptions import RequestDataTooBig
 from django.db import InterfaceError, OperationalError
 from django.http import HttpRequest, JsonResponse
-from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from rest_framework import exceptions, serializers
 from rest_framework.response import Response
 
@@ -20,6 +19,7 @@ from apps.common.errors import (
     RateLimitError,
     UnavailableError,
 )
+from apps.common.renderers import convert_to_camel_case
 
 logger = logging.getLogger(__name__)
 
@@ -51,7 +51,7 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response 
         "code": error.code,
         "message": error.message,
         "field_errors": [
-            {"field": camelize_re.sub(underscore_to_camel, path), "message": message}
+            {"field": convert_to_camel_case(path), "message": message}
             for path, message in error.field_errors.items()
         ],
     }
