@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, useDeferredValue } from 'react';
 
 import { Button, playSelectionHaptic, ScreenHeading, useToast } from '@/components';
 import type { StopChoice, StopChoiceChangeRequest } from '@/lib/api/generated';
@@ -22,6 +22,8 @@ function copyPlayOptions(source: StopChoice, choices: StopChoice[]): StopChoiceC
 export function PlayStep({ tour, choices, onChange, disabled, golferName }: StepProps) {
   const showToast = useToast();
   const stopCount = tour.stops.length;
+  // One card fills a phone's screen, so the others render after the first frame.
+  const renderedStopCount = useDeferredValue(stopCount, 1);
 
   function copyToEveryStop(source: StopChoice): void {
     const stopChoices = copyPlayOptions(source, choices.stopChoices);
@@ -33,7 +35,7 @@ export function PlayStep({ tour, choices, onChange, disabled, golferName }: Step
   return (
     <>
       <ScreenHeading title={`How will ${golferName ?? 'you'} play?`} />
-      {tour.stops.map((stop, index) => {
+      {tour.stops.slice(0, renderedStopCount).map((stop, index) => {
         const choice = choices.stopChoices.find(({ stopId }) => stopId === stop.id);
         if (!choice) return null;
         return (
