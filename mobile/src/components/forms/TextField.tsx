@@ -71,7 +71,7 @@ export function TextField({
           keyboardAppearance={themeName}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={clsx(
-            'min-w-0 flex-1 px-0 py-3.5 font-regular text-input',
+            'min-w-0 flex-1 px-0 py-3.5 font-regular text-body',
             inputProps.editable === false ? 'text-textMuted' : 'text-text',
             inputProps.multiline && 'min-h-24',
           )}

@@ -1,16 +1,22 @@
 import { clsx } from 'clsx';
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { hasArabicScript } from '@/lib/formatting';
+
 const VARIANT_CLASSES = {
-  display: 'font-heading text-display',
-  title: 'font-heading text-title',
-  heading: 'font-heading text-heading',
-  body: 'font-regular text-body',
-  strong: 'font-bold text-body',
-  secondary: 'font-regular text-secondary',
-  secondaryStrong: 'font-bold text-secondary',
-  caption: 'font-bold text-label',
-  label: 'font-extrabold text-label uppercase tracking-label',
+  display: { fontClass: 'font-heading text-display', lineHeightClass: 'leading-display' },
+  title: { fontClass: 'font-heading text-title', lineHeightClass: 'leading-title' },
+  heading: { fontClass: 'font-heading text-heading', lineHeightClass: 'leading-heading' },
+  body: { fontClass: 'font-regular text-body', lineHeightClass: 'leading-body' },
+  strong: { fontClass: 'font-bold text-body', lineHeightClass: 'leading-body' },
+  secondary: { fontClass: 'font-regular text-secondary', lineHeightClass: 'leading-secondary' },
+  secondaryStrong: { fontClass: 'font-bold text-secondary', lineHeightClass: 'leading-secondary' },
+  caption: { fontClass: 'font-bold text-label', lineHeightClass: 'leading-label' },
+  label: {
+    fontClass: 'font-extrabold text-label uppercase tracking-label',
+    lineHeightClass: 'leading-label',
+  },
 };
 
 const COLOR_CLASSES = {
@@ -37,8 +43,16 @@ interface TextProps extends NativeTextProps {
   color?: TextColor;
 }
 
+/** Urdu's Nastaliq script is about twice as tall as Latin text, so a fixed line height clips it. */
+function containsUrdu(children: ReactNode): boolean {
+  return Children.toArray(children).some(
+    (child) => typeof child === 'string' && hasArabicScript(child),
+  );
+}
+
 export function Text({ variant = 'body', color, className, ...textProps }: TextProps) {
   const defaultColor = MUTED_VARIANTS.includes(variant) ? 'textMuted' : 'text';
+  const { fontClass, lineHeightClass } = VARIANT_CLASSES[variant];
 
   return (
     <NativeText
@@ -46,7 +60,8 @@ export function Text({ variant = 'body', color, className, ...textProps }: TextP
       // `text-left` keeps an Urdu name aligned with the English text around it.
       className={clsx(
         'text-left',
-        VARIANT_CLASSES[variant],
+        fontClass,
+        !containsUrdu(textProps.children) && lineHeightClass,
         COLOR_CLASSES[color ?? defaultColor],
         className,
       )}

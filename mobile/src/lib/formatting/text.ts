@@ -23,13 +23,17 @@ export function getFirstName(fullName: string): string {
 const ZERO_WIDTH_NON_JOINER = '\u200c';
 const ARABIC_SCRIPT_PATTERN = /[\u0600-\u06ff]/;
 
+export function hasArabicScript(text: string): boolean {
+  return ARABIC_SCRIPT_PATTERN.test(text);
+}
+
 /** Returns the initials of the first and last word. Urdu letters are kept from joining up. */
 export function getInitials(fullName: string): string {
   const [firstInitial, ...otherInitials] = fullName
     .trim()
     .split(/\s+/)
     .map((word) => Array.from(word)[0]);
-  const separator = ARABIC_SCRIPT_PATTERN.test(fullName) ? ZERO_WIDTH_NON_JOINER : '';
+  const separator = hasArabicScript(fullName) ? ZERO_WIDTH_NON_JOINER : '';
   return [firstInitial, ...otherInitials.slice(-1)].join(separator).toUpperCase();
 }
 
