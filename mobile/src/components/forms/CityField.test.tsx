@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { renderComponent } from '@dev/testing/renderComponent';
 
@@ -11,6 +12,15 @@ async function searchCities(text: string, { submitEditing = false } = {}) {
   await userEvent.type(screen.getByLabelText('Search or type a city'), text, { submitEditing });
   return onChange;
 }
+
+test('opening the list dismisses the keyboard of the previous field', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  renderComponent(<CityField label="Departure city" value="" onChange={jest.fn()} />);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Departure city: Choose a city' }));
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
 
 test('lists only the cities that match the search', async () => {
   await searchCities('lah');

@@ -5,6 +5,9 @@ import { View } from 'react-native';
 import { Text } from '../primitives/Text';
 import { FieldError } from './FieldError';
 
+/** The space that stays visible under a focused field, for its error message. */
+export const FOCUSED_FIELD_MARGIN = 48;
+
 export interface FieldProps {
   label: string;
   /** Keeps `label` for screen readers only. */

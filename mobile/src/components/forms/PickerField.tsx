@@ -1,3 +1,5 @@
+import { Keyboard } from 'react-native';
+
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -21,12 +23,18 @@ export function PickerField({
   onPress,
   ...fieldProps
 }: PickerFieldProps) {
+  // A text field that kept its focus would reopen the keyboard when the picker closes.
+  function openPicker(): void {
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <FieldFrame {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}: ${value || placeholder}`}
         disabled={disabled}
-        onPress={onPress}
+        onPress={openPicker}
         className={getFieldBoxClassName({ error: fieldProps.error })}
       >
         {icon && <Icon name={icon} />}

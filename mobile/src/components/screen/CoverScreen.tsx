@@ -51,6 +51,7 @@ export function CoverScreen({
       </View>
       <ScrollView
         refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={(event) =>
           setIsCoverVisible(event.nativeEvent.contentOffset.y < COVER_HEIGHT - HEADER_HEIGHT)

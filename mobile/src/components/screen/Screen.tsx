@@ -3,15 +3,13 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FOCUSED_FIELD_MARGIN } from '../forms/FieldFrame';
 import {
   ScreenFrame,
   useRefreshControl,
   type RefreshProps,
   type ScreenFrameProps,
 } from './ScreenFrame';
-
-/** Leaves room under a focused field for its error message. */
-const FOCUSED_FIELD_MARGIN = 48;
 
 export interface ScreenProps extends ScreenFrameProps, RefreshProps {
   /** Changing it remounts the content at the top, as between wizard steps. */

@@ -10,6 +10,7 @@ import { IconButton } from '../controls/IconButton';
 import { Banner } from '../feedback/Banner';
 import { SlideIn } from '../primitives/SlideIn';
 import { Text } from '../primitives/Text';
+import { useScrollToFocusedField } from './useScrollToFocusedField';
 
 const MIN_TOP_MARGIN = 24;
 
@@ -31,6 +32,7 @@ export interface SheetProps {
 function SheetPanel({ title, onClose, header, footer, error, fullHeight, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const { scrollViewRef, contentRef, scrollViewProps } = useScrollToFocusedField();
 
   return (
     <View
@@ -44,8 +46,15 @@ function SheetPanel({ title, onClose, header, footer, error, fullHeight, childre
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
       {!!header && <View className="px-gutter py-2">{header}</View>}
-      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-        <View className={clsx('gap-4 px-gutter pt-1', footer ? 'pb-2' : 'pb-4')}>{children}</View>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        {...scrollViewProps}
+      >
+        <View ref={contentRef} className={clsx('gap-4 px-gutter pt-1', footer ? 'pb-2' : 'pb-4')}>
+          {children}
+        </View>
       </ScrollView>
       {(!!footer || !!error) && (
         <View className="gap-2 px-gutter py-3">
