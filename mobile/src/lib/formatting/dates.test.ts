@@ -1,4 +1,5 @@
 import {
+  addDaysToDate,
   formatCountdown,
   formatDate,
   formatDateRange,
@@ -14,6 +15,19 @@ test('formats a date without a time on its own day', () => {
 
 test('formats a date-time in Pakistan time', () => {
   expect(formatDateTime('2027-03-04T20:30:00Z')).toBe('5 Mar, 1:30 am');
+});
+
+test('formats a date without constructing an Intl formatter', () => {
+  const constructorSpy = jest.spyOn(Intl, 'DateTimeFormat');
+
+  formatDateTime('2027-03-04T20:30:00Z');
+
+  expect(constructorSpy).not.toHaveBeenCalled();
+  constructorSpy.mockRestore();
+});
+
+test('adds days across the end of a month', () => {
+  expect(addDaysToDate('2027-03-30', 3)).toBe('2027-04-02');
 });
 
 test('formats a time of day on the 12-hour clock', () => {

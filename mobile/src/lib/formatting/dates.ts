@@ -1,23 +1,29 @@
-import { TZDate } from '@date-fns/tz';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
 /** An ISO date (`2027-03-12`), an ISO date-time with an offset, or a `Date`. */
 export type DateInput = string | Date;
 
-/** A fixed offset, because named zones depend on Hermes Intl and Pakistan has no daylight saving. */
+/** Pakistan has no daylight saving time, so its offset is fixed. */
 export const PAKISTAN_UTC_OFFSET = '+05:00';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
+const PAKISTAN_UTC_OFFSET_MS = 5 * 60 * MILLISECONDS_PER_MINUTE;
 
-/** A date without a time parses as midnight UTC, which falls on the same day in Pakistan. */
-export function toPakistanDate(value: DateInput): TZDate {
-  return new TZDate(new Date(value), PAKISTAN_UTC_OFFSET);
+/**
+ * Returns a date whose fields are the wall-clock time of `value` in Pakistan. It uses no time zone
+ * library, because those call `Intl.DateTimeFormat`, which is slow on Hermes. A date without a time
+ * parses as midnight UTC, which falls on the same day in Pakistan.
+ */
+function toPakistanWallClock(value: DateInput): Date {
+  return new UTCDateMini(new Date(value).getTime() + PAKISTAN_UTC_OFFSET_MS);
 }
 
 /** Formats `value` in Pakistan time with a date-fns `pattern`. */
 export function formatWithPattern(value: DateInput, pattern: string): string {
-  return format(toPakistanDate(value), pattern);
+  return format(toPakistanWallClock(value), pattern);
 }
 
 /** `Fri 12 Mar` */
@@ -66,9 +72,14 @@ export function formatDateRange(
   return isSame('dd') ? endText : `${formatWithPattern(start, 'd')}–${endText}`;
 }
 
+/** Returns the ISO date that is `dayCount` days after `isoDate`. */
+export function addDaysToDate(isoDate: string, dayCount: number): string {
+  return formatIsoDate(addDays(new UTCDateMini(isoDate), dayCount));
+}
+
 /** Counts calendar days in Pakistan from `now` to `value`; negative for the past. */
 export function countDaysUntil(value: DateInput, now: DateInput = new Date()): number {
-  return differenceInCalendarDays(toPakistanDate(value), toPakistanDate(now));
+  return differenceInCalendarDays(toPakistanWallClock(value), toPakistanWallClock(now));
 }
 
 /** `today`, `tomorrow`, `yesterday`, `in 9 days` or `3 days ago`. */

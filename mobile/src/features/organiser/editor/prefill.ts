@@ -1,7 +1,6 @@
-import { addDays } from 'date-fns/addDays';
 import { randomUUID } from 'expo-crypto';
 
-import { formatIsoDate, PAKISTAN_UTC_OFFSET, toPakistanDate } from '@/lib/formatting';
+import { addDaysToDate, PAKISTAN_UTC_OFFSET } from '@/lib/formatting';
 
 import type { Course } from './courses';
 import type { StopFormValues, TourFormValues } from './tourFormSchema';
@@ -9,10 +8,6 @@ import type { StopFormValues, TourFormValues } from './tourFormSchema';
 export const DEFAULT_DEADLINE_TIME = '18:00';
 const DEFAULT_DAY_COUNT = 4;
 const DEFAULT_DEADLINE_LEAD_DAYS = 7;
-
-function addDaysToDate(isoDate: string, dayCount: number): string {
-  return formatIsoDate(addDays(toPakistanDate(isoDate), dayCount));
-}
 
 /** Joins a date and a wall-clock time in Pakistan into an ISO date-time. */
 export function buildDeadline(isoDate: string, time: string): string {
