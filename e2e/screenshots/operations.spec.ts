@@ -22,6 +22,7 @@ import {
 import { pressButton } from '../support/tourEditor';
 import { getDateFromToday } from '../support/tourInput';
 
+const DASHBOARD_REQUESTS = '**/api/v1/organiser/tours/*/dashboard';
 const LONG_NAME = 'Sahibzada Muhammad Jahangir Khan Tareen';
 
 async function arrangeEmptyTour(capacity = 80) {
@@ -107,6 +108,17 @@ test('a tour without golfers', async ({ page }) => {
   }
 });
 
+test('a dashboard that is slower than its tour', async ({ page }) => {
+  const { organiser, path } = await arrangeEmptyTour();
+  await page.route(DASHBOARD_REQUESTS, () => undefined);
+  await openApp(page, organiser, path);
+  await captureOnceShown(page, 'Run the tour', 'dashboard-loading');
+
+  await page.route(DASHBOARD_REQUESTS, (route) => route.fulfill({ status: 502 }));
+  await page.reload();
+  await captureOnceShown(page, 'Retry', 'dashboard-error');
+});
+
 test('payments', async ({ page }) => {
   const { organiser, path } = await arrangeBusyTour();
   await openApp(page, organiser, `${path}/payments`);
@@ -169,6 +181,12 @@ test('arranging for a golfer', async ({ page }) => {
   await captureScreen(page, 'golfer-pair-confirm');
   await pressButton(page, 'Pair them');
   await expect(page.getByRole('button', { name: 'End the room share' })).toBeVisible();
+  await pressButton(page, 'Take out of the car');
+  await captureScreen(page, 'golfer-unseat');
+  await pressButton(page, 'Not now');
+  await pressButton(page, 'End the room share');
+  await captureScreen(page, 'golfer-unpair');
+  await pressButton(page, 'Not now');
   await pressButton(page, 'Cancel registration');
   await captureScreen(page, 'golfer-cancel');
   await pressButton(page, 'Keep it');
@@ -193,7 +211,11 @@ test('adding and promoting a golfer', async ({ page }) => {
   await pressButton(page, 'Next');
   await captureOnceShown(page, 'Choose one', 'golfer-add-invalid');
 
-  await registerSampleGolfers(tour, 1);
+  const first = await submitRegistration(await createGolfer({ name: 'Omar Raza' }), tour);
+  await openApp(page, organiser, `${path}/registrations/${first.id}`);
+  await pressButton(page, 'Seat in a car');
+  await captureOnceShown(page, 'No free seats', 'golfer-cars-empty');
+
   const { id } = await submitRegistration(await createGolfer({ name: LONG_NAME }), tour);
   await openApp(page, organiser, `${path}/registrations/${id}`);
   await pressButton(page, 'Give a place');
