@@ -16,6 +16,12 @@ def lock_account(*, user: User) -> User:
     return account
 
 
+def require_complete_profile(*, user: User) -> None:
+    """Refuse an action that would show `user` to other golfers before the account has a name."""
+    if not user.is_profile_complete:
+        raise ConflictError("profile_incomplete", "Finish your profile first.")
+
+
 @transaction.atomic
 def update_profile(*, user: User, changes: Mapping[str, Any]) -> User:
     """Apply `changes`, the validated fields of `ProfileInputSerializer`, and return the updated account."""

@@ -4,7 +4,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from apps.accounts.models import User
-from apps.accounts.services import lock_account
+from apps.accounts.services import lock_account, require_complete_profile
 from apps.common.errors import ConflictError, ForbiddenError, InvalidInputError
 from apps.groups.invite_codes import generate_invite_code
 from apps.groups.models import Group, GroupMember, GroupMemberStatus
@@ -123,7 +123,7 @@ def reset_invite_code(*, tour_id: UUID, leader: User) -> Group:
 @transaction.atomic
 def join_group(*, code: str, user: User, tour_id: UUID | None = None) -> Group:
     """Add `user` to the group of `code`. This creates no registration and changes none."""
-    lock_account(user=user)
+    require_complete_profile(user=lock_account(user=user))
     lock_tour(tour_id=get_group_by_code(code=code).tour_id)
     invite = get_available_invite(code=code, user=user, tour_id=tour_id)
     group = invite.group

@@ -186,3 +186,9 @@ class TestPendingInvitations:
         remove_invitations(user=friend)
 
         assert not GroupMember.objects.filter(invited_phone=friend.phone).exists()
+
+
+def test_an_account_without_a_profile_cannot_join(group):
+    response = request_join(UserFactory(name="", profile_completed_at=None))
+
+    assert get_refusal(response) == (409, "profile_incomplete")

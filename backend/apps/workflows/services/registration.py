@@ -8,7 +8,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from apps.accounts.models import User
-from apps.accounts.services import lock_account
+from apps.accounts.services import lock_account, require_complete_profile
 from apps.carpools.services import release_carpool
 from apps.common.errors import ConflictError
 from apps.flights.services import release_flights
@@ -33,10 +33,12 @@ EDIT_ACTION = "changed your choices for"
 @transaction.atomic
 def start_registration(*, tour_id: UUID, user: User, organiser: User | None = None) -> Registration:
     """Create a draft, or return the existing registration. A golfer who calls this has accepted the notes."""
-    lock_account(user=user)
+    account = lock_account(user=user)
     tour = lock_tour(tour_id=tour_id)
     registration = select_active_registrations().filter(tour=tour, user=user).first()
     if registration is None:
+        if organiser is None:
+            require_complete_profile(user=account)
         require_open_registration(tour=tour, by_organiser=organiser is not None)
         registration = create_registration(tour=tour, user=user, notes_accepted=organiser is None)
         publish_to_group_mates(tour_id=tour_id, user_ids=[user.id])

@@ -2,10 +2,11 @@ import uuid
 
 import pytest
 
+from apps.accounts.tests.factories import UserFactory
 from apps.registrations.models import Registration
 from apps.registrations.tests.factories import RegistrationFactory
 from apps.tours.tests.factories import CaddyCategoryFactory, TourFactory, expire_deadline
-from apps.workflows.tests.golfer import get_refusal
+from apps.workflows.tests.golfer import Golfer, get_refusal
 
 COMPLETE_CHOICES = {"departureCity": "Lahore", "transportMode": "organiser", "roomType": "single"}
 
@@ -191,3 +192,9 @@ def test_only_the_recipients_of_an_announcement_can_read_it(
     tour.announcements.create(author=organiser.user, text="The gate code is 4411.")
 
     assert len(create_golfer(status=status).get("summary")["announcements"]) == expected_count
+
+
+def test_an_account_without_a_profile_cannot_register(tour):
+    golfer = Golfer(tour, UserFactory(name="", profile_completed_at=None))
+
+    assert get_refusal(golfer.post("registration", notesAccepted=True)) == (409, "profile_incomplete")
