@@ -121,5 +121,5 @@ def notify_members(
         notification_type=notification_type,
         screen=NotificationScreen.FLIGHTS,
         tour_id=flight.tour_id,
-        ref_id=flight.id,
+        ref_id=flight.stop_id,
     )

@@ -87,3 +87,11 @@ def test_a_golfer_who_joins_a_published_flight_is_told_its_tee_time(tour, bilal,
     bilal.accept(request)
 
     assert omar.list_notification_texts()[-1].endswith("You tee off at 7:40 am.")
+
+
+def test_the_notification_of_an_accepted_request_refers_to_the_stop(tour, bilal, omar):
+    stop = tour.stops.last()
+
+    bilal.accept(omar.request_flight(bilal.create_flight(stop)))
+
+    assert omar.user.notifications.get().ref_id == str(stop.id)

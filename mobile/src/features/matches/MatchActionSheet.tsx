@@ -33,11 +33,15 @@ export function MatchActionSheet({
 
   async function confirmAction(): Promise<void> {
     setErrorMessage(undefined);
-    const mutation = onConfirm();
-    const { error } = await mutation;
+    const { error } = await onConfirm();
     if (error && !isRefusal(error)) return setErrorMessage(toRequestError(error).message);
     sheetProps.onClose();
-    await runAction(mutation, successMessage, { withHaptic: !sheetProps.destructive });
+    // An empty flight is deleted, so a repeated cancellation by its last member finds no request.
+    const isAlreadyCancelled =
+      sheetProps.destructive && toRequestError(error).code === 'request_not_found';
+    await runAction(isAlreadyCancelled ? {} : { error }, successMessage, {
+      withHaptic: !sheetProps.destructive,
+    });
   }
 
   return (

@@ -13,7 +13,7 @@ export function useMatchAction() {
   const showToast = useToast();
 
   return async function runAction(
-    mutation: PromiseLike<MutationResult>,
+    mutation: MutationResult | PromiseLike<MutationResult>,
     successMessage: string,
     { withHaptic = false } = {},
   ): Promise<void> {

@@ -14,7 +14,13 @@ test.each([
   ['rooms', '/connect?tourId=t1&tab=rooms'],
   ['organiserRegistration', '/organiser/tours/t1/registrations/r1'],
 ] as const)('screen %s opens %s', (screen, expectedHref) => {
-  const notification = buildNotification({ screen, tourId: 't1', refId: 'r1' });
+  const notification = buildNotification({ type: 'request', screen, tourId: 't1', refId: 'r1' });
 
   expect(getNotificationHref(notification)).toBe(expectedHref);
+});
+
+test.each(['accepted', 'flightChange'] as const)('type %s opens the stop of the flight', (type) => {
+  const notification = buildNotification({ type, screen: 'flights', tourId: 't1', refId: 's1' });
+
+  expect(getNotificationHref(notification)).toBe('/connect?tourId=t1&tab=flights&stopId=s1');
 });

@@ -7,7 +7,10 @@ export function isConnectTab(screen: NotificationScreen) {
 }
 
 /** Returns the screen of the notification's subject. That screen says so when the subject is gone. */
-export function getNotificationHref({ screen, tourId, refId }: Notification): Href {
+export function getNotificationHref({ type, screen, tourId, refId }: Notification): Href {
+  if (screen === 'flights' && (type === 'accepted' || type === 'flightChange')) {
+    return `/connect?tourId=${tourId}&tab=flights&stopId=${refId}`;
+  }
   if (isConnectTab(screen)) return `/connect?tourId=${tourId}&tab=${screen}`;
 
   switch (screen) {

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { FlightMember } from '@/lib/api/generated';
+import { createApiError } from '@dev/api/errors';
 import {
   ayesha,
   bhurbanStop,
@@ -113,6 +114,14 @@ test('accepts a request to join', async () => {
   expect(app.api.getRequests('acceptFlightMember')).toEqual([{ requestId: joinRequest.id }]);
 });
 
+test('selects the stop of an accepted request', async () => {
+  await renderFlights({ incoming: [{ ...joinRequest, stop: bhurbanStop }] });
+
+  await pressButton('Accept Omar Raza');
+
+  expect(screen.getByRole('radio', { name: /Bhurban/ })).toBeChecked();
+});
+
 test('cannot accept a request to join a full flight', async () => {
   await renderFlights({ myFlight: buildMyFlight({ openSpotCount: 0 }), incoming: [joinRequest] });
 
@@ -129,6 +138,18 @@ test('leaves a flight after naming who stays', async () => {
   await pressButton('Leave flight');
 
   expect(app.api.getRequests('cancelFlightMember')).toEqual([{ requestId: 'member-user-ayesha' }]);
+});
+
+test('treats leaving a flight that no longer exists as done', async () => {
+  const app = await renderFlights({ myFlight: buildMyFlight() });
+  const refusal = createApiError(404, { code: 'request_not_found', message: 'No such request.' });
+  app.api.setHandlers({ cancelFlightMember: () => Promise.reject(refusal) });
+
+  await pressButton('Flight options');
+  await pressButton('Leave flight');
+  await pressButton('Leave flight');
+
+  expect(screen.getByText('You have left the flight.')).toBeOnTheScreen();
 });
 
 test('has no contact buttons for a flightmate whose number is hidden', async () => {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button, Card, IconText } from '@/components';
@@ -46,6 +47,8 @@ export function IncomingRequestCard({
   const canAccept = isTourOpen && !blockingReason;
 
   function acceptRequest(): Promise<void> {
+    // The flight that changes is shown below, whichever stop was selected.
+    if (stop) router.setParams({ stopId: stop.id });
     const message = `You and ${golfer.name} are ${ACCEPTED_ACTIVITIES[matchType]}.`;
     return runAction(answerRequest(request, 'accept'), message, { withHaptic: true });
   }
