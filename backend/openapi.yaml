@@ -4157,6 +4157,9 @@ components:
           type: integer
         isLeader:
           type: boolean
+        playsTogether:
+          type: boolean
+          description: The registered members share a flight at every stop.
         members:
           type: array
           items:
@@ -4170,6 +4173,7 @@ components:
       - cars
       - isLeader
       - members
+      - playsTogether
       - sharedRoomFee
       - singleRoomFee
       - tour
@@ -4499,6 +4503,14 @@ components:
         isRegistered:
           type: boolean
           description: Only a member with a place can be assigned.
+        transportMode:
+          allOf:
+          - $ref: '#/components/schemas/TransportMode'
+          nullable: true
+        roomType:
+          allOf:
+          - $ref: '#/components/schemas/RoomType'
+          nullable: true
         carId:
           type: string
           format: uuid
@@ -4526,6 +4538,8 @@ components:
       - isMe
       - isRegistered
       - roomMate
+      - roomType
+      - transportMode
     MyCar:
       type: object
       properties:

@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from apps.accounts.serializers import GolferSerializer
+from apps.registrations.models import RoomType, TransportMode
 from apps.tours.serializers import TourHeadingSerializer
 
 
@@ -37,6 +38,10 @@ class MemberTravelSerializer(serializers.Serializer):
     golfer = GolferSerializer()
     is_me = serializers.BooleanField()
     is_registered = serializers.BooleanField(help_text="Only a member with a place can be assigned.")
+    transport_mode = serializers.ChoiceField(
+        TransportMode.choices, source="registration.transport_mode", allow_null=True
+    )
+    room_type = serializers.ChoiceField(RoomType.choices, source="registration.room_type", allow_null=True)
     car_id = serializers.UUIDField(source="carpool.car.id", allow_null=True)
     has_outside_car = serializers.BooleanField()
     room_mate = GolferSerializer(source="room.room_mate", allow_null=True)
@@ -51,5 +56,8 @@ class GroupTravelSerializer(serializers.Serializer):
     single_room_fee = serializers.IntegerField(source="tour.single_room_fee")
     shared_room_fee = serializers.IntegerField(source="tour.shared_room_fee")
     is_leader = serializers.BooleanField()
+    plays_together = serializers.BooleanField(
+        help_text="The registered members share a flight at every stop."
+    )
     members = MemberTravelSerializer(many=True)
     cars = AssignableCarSerializer(many=True, help_text="The cars that members drive.")

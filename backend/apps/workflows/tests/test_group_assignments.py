@@ -119,6 +119,38 @@ def test_the_travel_tabs_show_who_can_be_paired(leader, omar, member, hamza):
     ]
 
 
+def test_the_travel_tabs_show_what_each_member_chose(leader):
+    last_member = leader.get("group/travel")["members"][-1]
+
+    assert (last_member["transportMode"], last_member["roomType"]) == ("organiser", "single")
+
+
+@pytest.mark.parametrize(("passenger_count", "expected_amount"), [(0, 12_000), (1, 12_000), (2, 6_000)])
+def test_the_travel_tabs_show_the_share_with_one_passenger_fewer(
+    leader, omar, member, passenger_count, expected_amount
+):
+    car_id = leader.create_car()
+    for passenger in [omar, member][:passenger_count]:
+        leader.post("group/assign-car", userId=passenger.id, carId=car_id)
+
+    assert leader.get("group/travel")["cars"][0]["shareAmountAfterRemoval"] == expected_amount
+
+
+def test_a_group_with_one_flight_at_every_stop_plays_together(leader, member):
+    leader.post("group/assign-flights")
+
+    assert member.get("group/travel")["playsTogether"] is True
+
+
+def test_a_group_no_longer_plays_together_after_a_member_leaves_one_flight(leader, member):
+    leader.post("group/assign-flights")
+    member_id = member.get("flights")["stops"][-1]["myFlight"]["memberId"]
+
+    member.client.post(f"/api/v1/flight-members/{member_id}/cancel")
+
+    assert leader.get("group/travel")["playsTogether"] is False
+
+
 def test_one_action_puts_the_group_in_one_flight_at_every_stop(leader, omar, member):
     omar.create_flight()
     member.create_flight()

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useOpenUrl } from './externalLinks';
+import { getWhatsAppChatUrl, useOpenUrl } from './externalLinks';
 import { IconButton } from './IconButton';
 
 interface ContactButtonsProps {
@@ -22,7 +22,7 @@ export function ContactButtons({ name, phone }: ContactButtonsProps) {
       <IconButton
         icon="logo-whatsapp"
         label={`Message ${name} on WhatsApp`}
-        onPress={() => openUrl(`https://wa.me/${phone.replace('+', '')}`)}
+        onPress={() => openUrl(getWhatsAppChatUrl(phone))}
       />
     </View>
   );

@@ -17,3 +17,8 @@ export function useOpenUrl(): (url: string) => void {
 export function getWhatsAppShareUrl(message: string): string {
   return `https://wa.me/?text=${encodeURIComponent(message)}`;
 }
+
+/** Returns the URL that opens the WhatsApp chat with `phone`, which is in E.164 format. */
+export function getWhatsAppChatUrl(phone: string): string {
+  return `https://wa.me/${phone.replace('+', '')}`;
+}

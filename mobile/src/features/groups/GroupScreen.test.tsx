@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Group } from '@/lib/api/generated';
 import { createApiError, createUnreachableError } from '@dev/api/errors';
 import { buildGroup, buildGroupLeader, buildGroupMember } from '@dev/api/fixtures/groups';
 import type { Handlers } from '@dev/api/types';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 
 const tourId = 'tour-margalla';
@@ -11,10 +12,6 @@ const path = `/tours/${tourId}/group`;
 
 function renderGroup(group: Group, handlers: Handlers = {}) {
   return renderApp({ path, handlers: { getGroup: () => group, ...handlers } });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('counts joined and invited members', async () => {

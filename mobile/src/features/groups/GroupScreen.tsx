@@ -52,7 +52,7 @@ function GroupContent({ group }: { group: Group }) {
         onChange={(value) => router.setParams({ tab: value })}
       />
       {tab === 'members' && <MembersPanel group={group} />}
-      {tab === 'members' && <PlayTogetherCard group={group} />}
+      {tab === 'members' && <PlayTogetherCard tourId={group.tour.id} />}
       {tab !== 'members' && <GroupTravelPanel tourId={group.tour.id} tab={tab} />}
     </>
   );

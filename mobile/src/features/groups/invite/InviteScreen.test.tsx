@@ -7,6 +7,7 @@ import { createApiError } from '@dev/api/errors';
 import { buildUser } from '@dev/api/fixtures/accounts';
 import { buildGroup, buildGroupLeader, buildInvite } from '@dev/api/fixtures/groups';
 import { FakeSocket } from '@dev/FakeSocket';
+import { pressButton } from '@dev/testing/pressButton';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 const path = '/join/K7QM4TXD';
@@ -19,10 +20,6 @@ function refuseAsFull(): never {
 function createJoinHandlers(registration: GroupMember['registration']) {
   const getGroup = () => buildGroup({ members: [buildGroupLeader({ registration })] });
   return { getInvite, getGroup, joinGroup: getGroup };
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function startSession(app: Awaited<ReturnType<typeof renderApp>>, user = buildUser()) {

@@ -19,7 +19,7 @@ export function AddMemberSheet({ tourId, onClose }: { tourId: string; onClose: (
     const result = await inviteMember({ tourId, body });
     if (result.error) return setFormErrors(form, result.error);
     onClose();
-    showToast('Their place is held. Tap the number to send the link too.', 'success');
+    showToast('Their place is held. Tap their number to send the invite.', 'success');
   });
 
   return (

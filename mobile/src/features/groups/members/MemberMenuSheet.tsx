@@ -1,4 +1,4 @@
-import { ActionMenuSheet, useOpenUrl, type MenuAction } from '@/components';
+import { ActionMenuSheet, getWhatsAppChatUrl, useOpenUrl, type MenuAction } from '@/components';
 import type { Group, GroupMember } from '@/lib/api/generated';
 import { formatPhone } from '@/lib/formatting';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
@@ -17,7 +17,7 @@ export function MemberMenuSheet({ group, member, onRemove, onClose }: MemberMenu
   const user = useCurrentUser();
   const openUrl = useOpenUrl();
   const canManage = canManageGroup(group, user.id);
-  const chatUrl = `https://wa.me/${member.phone.replace('+', '')}`;
+  const chatUrl = getWhatsAppChatUrl(member.phone);
 
   const actions: MenuAction[] = [
     canManage && member.status === 'invited'

@@ -10,6 +10,7 @@ import {
   buildGroupMember,
 } from '@dev/api/fixtures/groups';
 import type { Handlers } from '@dev/api/types';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -27,10 +28,6 @@ function renderMembers(group = buildGroup(), handlers: Handlers = {}) {
     path: `/tours/${tourId}/group`,
     handlers: { getGroup: () => group, ...handlers },
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test.each([

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { ListCard, Section } from '@/components';
-import type { AssignableCar, GroupTravel, MemberTravel } from '@/lib/api/generated';
+import type { AssignableCar, GroupTravel, MemberTravel, TransportMode } from '@/lib/api/generated';
 import { formatMoney, getFirstName, joinDetails } from '@/lib/formatting';
 
 import { ArrangementCard } from '../ArrangementCard';
@@ -9,6 +9,17 @@ import { describeFreeSeats } from '../descriptions';
 import { PromptCard } from '../PromptCard';
 import { AssignSeatSheet, UnassignSeatSheet } from './CarAssignmentSheets';
 import { canAssign, MemberTravelRow, type MemberAction } from './MemberTravelRow';
+
+const TRANSPORT_DESCRIPTIONS: Record<TransportMode, string> = {
+  ownCar: 'Has a car, not listed',
+  needSeat: 'Needs a seat',
+  organiser: 'Takes the organiser’s transport',
+};
+
+function describeTransport({ hasOutsideCar, transportMode }: MemberTravel): string {
+  if (hasOutsideCar) return 'Has a seat outside the group';
+  return transportMode ? TRANSPORT_DESCRIPTIONS[transportMode] : '';
+}
 
 function GroupCarCard({ travel, car }: { travel: GroupTravel; car: AssignableCar }) {
   const passengers = travel.members.filter(
@@ -101,7 +112,7 @@ export function GroupCars({ travel }: { travel: GroupTravel }) {
               <MemberTravelRow
                 key={member.golfer.id}
                 member={member}
-                details={member.hasOutsideCar ? 'Has a seat outside the group' : 'No carpool'}
+                details={describeTransport(member)}
                 action={findAssignAction(member)}
               />
             ))}

@@ -1,14 +1,19 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 
-import { ListCard, Section, type MenuAction } from '@/components';
-import type { Golfer, GroupTravel, MemberTravel } from '@/lib/api/generated';
+import type { MenuAction } from '@/components';
+import type { GroupTravel, MemberTravel } from '@/lib/api/generated';
 import { formatList, formatMoney, getFirstName } from '@/lib/formatting';
+import { useFreshQuery } from '@/lib/query/useFreshQuery';
 
 import { ArrangementCard } from '../ArrangementCard';
+import { useListBoardPagesInfiniteQuery } from '../board/boardPages';
 import { PromptCard } from '../PromptCard';
-import { GroupRoomRequests } from './GroupRoomRequests';
-import { canAssign, MemberTravelRow, type MemberAction } from './MemberTravelRow';
-import { AssignRoomSheet, UnassignRoomSheet, type RoomPair } from './RoomAssignmentSheets';
+import { IncomingRequests } from '../requests/IncomingRequests';
+import { OutgoingRequests } from '../requests/OutgoingRequests';
+import { canAssign } from './MemberTravelRow';
+import { UnassignRoomSheet, type RoomPair } from './RoomAssignmentSheets';
+import { UnpairedMembers } from './UnpairedMembers';
 
 /** Returns each room that two members share, once. */
 function listRoomPairs(members: readonly MemberTravel[]): RoomPair[] {
@@ -17,12 +22,6 @@ function listRoomPairs(members: readonly MemberTravel[]): RoomPair[] {
       ? [[golfer, roomMate]]
       : [],
   );
-}
-
-function listPairableGolfers({ members }: GroupTravel, member: MemberTravel): Golfer[] {
-  return members
-    .filter(({ golfer, roomMate }) => !roomMate && member.assignableRoomMateIds.includes(golfer.id))
-    .map(({ golfer }) => golfer);
 }
 
 function GroupRoomCard({ travel, pair }: { travel: GroupTravel; pair: RoomPair }) {
@@ -55,30 +54,17 @@ function GroupRoomCard({ travel, pair }: { travel: GroupTravel; pair: RoomPair }
 export function GroupRooms({ travel }: { travel: GroupTravel }) {
   const { tour, members, singleRoomFee, sharedRoomFee } = travel;
   const pairs = listRoomPairs(members);
-  const otherMembers = members.filter(
-    ({ roomMate, hasOutsideRoom }) => !roomMate || hasOutsideRoom,
+  const hasBoard =
+    tour.status === 'open' && members.some(({ isMe, isRegistered }) => isMe && isRegistered);
+  const { currentData } = useFreshQuery(
+    useListBoardPagesInfiniteQuery(hasBoard ? { tourId: tour.id, matchType: 'rooms' } : skipToken),
   );
-  const me = members.find(({ isMe }) => isMe);
-
-  function findAssignAction(member: MemberTravel): MemberAction | false {
-    const partners = listPairableGolfers(travel, member);
-    if (!canAssign(travel) || partners.length === 0) return false;
-    return {
-      label: 'Assign',
-      accessibilityLabel: `Assign a room-mate to ${member.golfer.name}`,
-      renderSheet: (onClose) => (
-        <AssignRoomSheet
-          travel={travel}
-          golfer={member.golfer}
-          partners={partners}
-          onClose={onClose}
-        />
-      ),
-    };
-  }
+  const board = currentData?.pages[0];
+  const pendingRequests = board ? [...board.incoming, ...board.outgoing] : [];
 
   return (
     <>
+      {board && <IncomingRequests board={board} />}
       {pairs.map((pair) => (
         <GroupRoomCard key={pair[0].id} travel={travel} pair={pair} />
       ))}
@@ -89,25 +75,11 @@ export function GroupRooms({ travel }: { travel: GroupTravel }) {
           message={`Room-mates pay ${formatMoney(sharedRoomFee)} each instead of ${formatMoney(singleRoomFee)}.`}
         />
       )}
-      {otherMembers.length > 0 && (
-        <Section title="No room-mate in the group">
-          <ListCard>
-            {otherMembers.map((member) => (
-              <MemberTravelRow
-                key={member.golfer.id}
-                member={member}
-                details={
-                  member.hasOutsideRoom ? 'Shares outside the group' : 'Pays the single rate'
-                }
-                action={findAssignAction(member)}
-              />
-            ))}
-          </ListCard>
-        </Section>
-      )}
-      {tour.status === 'open' && me?.isRegistered && !me.roomMate && (
-        <GroupRoomRequests travel={travel} me={me} />
-      )}
+      {board && <OutgoingRequests requests={board.outgoing} />}
+      <UnpairedMembers
+        travel={travel}
+        pendingGolferIds={pendingRequests.map(({ golfer }) => golfer.id)}
+      />
     </>
   );
 }

@@ -40,7 +40,7 @@ export function MemberTravelRow({ member, details, action }: MemberTravelRowProp
     <>
       <ListRow
         title={member.isMe ? 'You' : member.golfer.name}
-        subtitle={member.isRegistered ? details : 'No confirmed place yet'}
+        subtitle={member.isRegistered ? details : 'Not registered yet'}
         avatarName={member.golfer.name}
         action={button}
       />

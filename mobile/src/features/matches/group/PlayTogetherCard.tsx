@@ -2,44 +2,51 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Banner } from '@/components';
-import { useAssignGroupFlightsMutation, type Group } from '@/lib/api/generated';
+import { useAssignGroupFlightsMutation, useGetGroupTravelQuery } from '@/lib/api/generated';
 import { formatList } from '@/lib/formatting';
-import { useCurrentUser } from '@/lib/session/useCurrentUser';
+import { useFreshQuery } from '@/lib/query/useFreshQuery';
 
 import { MatchActionSheet } from '../MatchActionSheet';
 import { PromptCard } from '../PromptCard';
+import { canAssign } from './MemberTravelRow';
 
-/** The leader's action that puts the registered members in one flight at every stop. */
-export function PlayTogetherCard({ group }: { group: Group }) {
-  const user = useCurrentUser();
+/** Says that the registered members share a flight at every stop, or lets the leader arrange it. */
+export function PlayTogetherCard({ tourId }: { tourId: string }) {
+  const { currentData: travel } = useFreshQuery(useGetGroupTravelQuery({ tourId }));
   const [assignFlights, { data: result }] = useAssignGroupFlightsMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { tour, leaderId, members } = group;
-  const names = members.flatMap(({ golfer, status, registration }) =>
-    golfer && status === 'joined' && registration?.status === 'submitted' ? [golfer.name] : [],
-  );
-  if (leaderId !== user.id || tour.status !== 'open' || names.length < 2) return null;
+  if (!travel) return null;
 
-  if (result && !isConfirming) {
-    const keptNames = formatList(result.keptGolfers.map(({ name }) => name));
+  const players = travel.members.filter(({ isRegistered }) => isRegistered);
+  const playerNames = formatList(players.map(({ golfer }) => golfer.name));
+  const keptNames = formatList(result?.keptGolfers.map(({ name }) => name) ?? []);
+
+  if (travel.playsTogether) {
+    const isMatchable = travel.tour.status === 'open' || travel.tour.status === 'closed';
+    const hasFlights = isMatchable && players.some(({ isMe }) => isMe);
+    const action = {
+      label: 'See flights',
+      onPress: () => router.dismissTo(`/connect?tourId=${tourId}&tab=flights`),
+    };
     return (
-      <Banner
-        tone={keptNames ? 'info' : 'success'}
-        title={keptNames ? 'Together where possible' : 'One flight at every stop'}
-        message={
-          keptNames
-            ? `${keptNames} kept a flight with golfers outside the group at one stop or more.`
-            : `${formatList(names)} tee off together.`
-        }
-        action={{
-          label: 'See flights',
-          onPress: () => router.dismissTo(`/connect?tourId=${tour.id}&tab=flights`),
-        }}
+      <PromptCard
+        icon="golf"
+        title="One flight at every stop"
+        message={`${playerNames} tee off together.`}
+        action={hasFlights ? action : undefined}
       />
     );
   }
+  if (!canAssign(travel) || players.length < 2) return null;
+
   return (
     <>
+      {!!keptNames && (
+        <Banner
+          title="Together where possible"
+          message={`${keptNames} kept a flight with golfers outside the group at one stop or more.`}
+        />
+      )}
       <PromptCard
         icon="golf"
         title="Tee off as a group"
@@ -49,10 +56,10 @@ export function PlayTogetherCard({ group }: { group: Group }) {
       {isConfirming && (
         <MatchActionSheet
           title="Play together at every stop?"
-          message={`${formatList(names)} will share a flight. Anyone who already plays a stop with golfers outside the group keeps that flight. No bill changes.`}
+          message={`${playerNames} will share a flight. Anyone who already plays a stop with golfers outside the group keeps that flight. No bill changes.`}
           confirmLabel="Play together"
           successMessage="Your group’s flights are set."
-          onConfirm={() => assignFlights({ tourId: tour.id })}
+          onConfirm={() => assignFlights({ tourId })}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -35,11 +35,11 @@ const travelWithCar = {
   ],
 };
 
-function renderGroup(tab: string, travel: Partial<GroupTravel> = {}, group = buildGroup()) {
+function renderGroup(tab: string, travel: Partial<GroupTravel> = {}) {
   return renderApp({
     path: `/tours/${tourId}/group?tab=${tab}`,
     handlers: {
-      getGroup: () => group,
+      getGroup: () => buildGroup(),
       getGroupTravel: () => buildGroupTravel(travel),
       assignGroupCar: () => undefined,
       assignGroupRoom: () => undefined,
@@ -55,6 +55,14 @@ function renderGroup(tab: string, travel: Partial<GroupTravel> = {}, group = bui
 }
 
 describe('Cars', () => {
+  test('says how a member without a car chose to travel', async () => {
+    await renderGroup('cars', {
+      members: [buildMemberTravel(omar, { transportMode: 'organiser' })],
+    });
+
+    expect(await screen.findByText('Takes the organiser’s transport')).toBeOnTheScreen();
+  });
+
   test('the leader assigns a seat after seeing the new share', async () => {
     const app = await renderGroup('cars', travelWithCar);
 
@@ -95,6 +103,28 @@ describe('Cars', () => {
 });
 
 describe('Rooms', () => {
+  test('lists a member who can be asked once', async () => {
+    await renderGroup('rooms', { isLeader: false });
+
+    await screen.findByRole('button', { name: 'Request to share with Omar Raza' });
+
+    expect(screen.getAllByText('Omar Raza')).toHaveLength(1);
+  });
+
+  test('the leader can ask a member who can also be paired with someone else', async () => {
+    const members = [
+      buildMemberTravel(ayesha),
+      buildMemberTravel(sana, { assignableRoomMateIds: [omar.id] }),
+      buildMemberTravel(omar, { assignableRoomMateIds: [sana.id] }),
+    ];
+    await renderGroup('rooms', { members });
+
+    expect(
+      await screen.findByRole('button', { name: 'Request to share with Omar Raza' }),
+    ).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Assign a room-mate to Omar Raza' })).toBeEnabled();
+  });
+
   test('the leader pairs two members', async () => {
     const app = await renderGroup('rooms');
 
@@ -144,8 +174,15 @@ describe('playing together', () => {
     expect(screen.getByText(/^Sana Malik kept a flight with golfers outside/)).toBeOnTheScreen();
   });
 
+  test('is shown as done when the group already shares every flight', async () => {
+    await renderGroup('members', { playsTogether: true });
+
+    expect(await screen.findByText('One flight at every stop')).toBeOnTheScreen();
+    expect(screen.queryByText('Tee off as a group')).toBeNull();
+  });
+
   test('is not offered to a member', async () => {
-    await renderGroup('members', {}, buildGroup({ leaderId: sana.id }));
+    await renderGroup('members', { isLeader: false });
 
     expect(await screen.findByText('Your group')).toBeOnTheScreen();
     expect(screen.queryByText('Tee off as a group')).toBeNull();
