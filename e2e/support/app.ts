@@ -12,6 +12,8 @@ export const test = baseTest.extend({
     const uncaughtErrors: string[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
     await runTest(page);
+    // A route handler that is still running would fail when the context closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(uncaughtErrors).toEqual([]);
   },
 });

@@ -80,7 +80,9 @@ export async function captureQueryStates(
   await captureScreen(page, `${name}-error`);
 
   await restoreRequests(page);
-  await Promise.all([page.waitForResponse(API_REQUESTS), page.reload()]);
+  await page.reload();
+  // The indicator is also hidden while the app boots, so wait for the screen's first control.
+  await expect(page.getByRole('button').or(page.getByRole('tab')).first()).toBeVisible();
   await expect(loadingIndicator).toBeHidden();
   await page.context().setOffline(true);
   await captureScreen(page, `${name}-offline`);
