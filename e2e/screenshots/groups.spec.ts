@@ -85,7 +85,7 @@ test('invite', async ({ page }) => {
 
   await openApp(page, invitee);
   await captureWhenVisible(page, 'Waiting for your answer', 'invite-on-home');
-  await pressButton(page, 'Enter an invite code');
+  await pressButton(page, 'I have an invite code');
   await page.getByRole('textbox', { name: 'Invite code' }).fill('k7qm 4txd');
   await pressButton(page, 'Find group');
   await captureWhenVisible(page, 'Invite no longer valid', 'invite-code-entry');

@@ -10,6 +10,7 @@ import {
   submitRegistration,
 } from '../support/api';
 import { expect, openApp, test } from '../support/app';
+import { createCarpool, createParticipant } from '../support/matches';
 import { captureQueryStates, captureScreen } from '../support/screenshots';
 import { createLongTour } from './tourScenarios';
 
@@ -40,7 +41,12 @@ test('a draft, a registration and other tours', async ({ page }) => {
   const otherTour = await createTour({ title: 'Pines & Peaks #2', capacity: 14 });
   const cancelledTour = await createTour({ title: 'Monsoon Medal' });
   await startRegistration(golfer, draftTour, { currentStep: 3 });
-  await submitRegistration(golfer, registeredTour);
+  await submitRegistration(golfer, registeredTour, { transportMode: 'needSeat' });
+  await createCarpool(
+    registeredTour,
+    await createParticipant(registeredTour, { name: 'Bilal Ahmed' }),
+    [],
+  );
   await submitRegistration(golfer, cancelledTour);
   await callApi(await createOrganiser(), 'cancelTour', { tourId: cancelledTour.id });
 
@@ -60,8 +66,12 @@ test('a draft, a registration and other tours', async ({ page }) => {
 });
 
 test('long names, for an organiser', async ({ page }) => {
-  await showOnlyTours(page, [await createLongTour()]);
-  await openApp(page, await createOrganiser({ name: 'محمد علی' }));
-  await expect(page.getByText('The Grand Trunk Road')).toBeVisible();
+  const organiser = await createOrganiser({ name: 'محمد علی' });
+  const tours = [await createLongTour(), await createLongTour()];
+  for (const tour of tours) await startRegistration(organiser, tour);
+  await showOnlyTours(page, tours);
+  await openApp(page, organiser);
+  await expect(page.getByText('The Grand Trunk Road')).toHaveCount(2);
   await captureScreen(page, 'home-long');
+  await captureScreen(page, 'home-long-end', { scrollToEnd: true });
 });

@@ -78,6 +78,28 @@ test('lists the golfer’s own tours before earlier ones', async () => {
   ]);
 });
 
+test('offers the invite code above the first tour', async () => {
+  await renderHome({ tours: [buildTourCard()] });
+
+  const texts = await screen.findAllByText(/^(I have an invite code|Margalla Spring Tour)$/);
+
+  expect(texts.map((text) => text.props.children)).toEqual([
+    'I have an invite code',
+    'Margalla Spring Tour',
+  ]);
+});
+
+test('keeps Continue on a draft that follows another own tour', async () => {
+  const registeredTour = buildTourCard({ registration: buildRegistrationState() });
+  await renderHome({
+    tours: [registeredTour, buildTourCard({ id: 'tour-2', registration: draft })],
+  });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Continue' }));
+
+  expect(screen).toHavePathname('/tours/tour-2/register');
+});
+
 describe('a tour card', () => {
   test.each([
     ['12–13 Mar · Islamabad, Rawalpindi', buildTourCard()],

@@ -1,27 +1,25 @@
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { EmptyState } from '@/components';
-import { InviteCodeButton } from '@/features/groups/invite/InviteCodeButton';
+import { EmptyState, SectionLabel } from '@/components';
+import {
+  INVITE_CODE_LABEL,
+  InviteCodeButton,
+  InviteCodeSheet,
+} from '@/features/groups/invite/InviteCodeButton';
 import { PendingInvitations } from '@/features/groups/invite/PendingInvitations';
 import { SuggestionCarousels } from '@/features/matches/suggestions/SuggestionCarousels';
-import { TourSection } from '@/features/tours/TourListCard';
+import { TourListCard } from '@/features/tours/TourListCard';
 import { TourListSkeleton } from '@/features/tours/TourListSkeleton';
-import { hasResumableDraft, hasSubmitted } from '@/features/tours/tourPaths';
-import { useGetHomeQuery, type Home, type TourCard } from '@/lib/api/generated';
-import { QueryScreen } from '@/lib/query/QueryScreen';
+import { useGetHomeQuery } from '@/lib/api/generated';
+import { QueryListScreen } from '@/lib/query/QueryListScreen';
 
 import { HomeHeading } from './HomeHeading';
-
-/** Puts the golfer's own tours first. A golfer who has none sees every tour in the first section. */
-function splitTours(tours: TourCard[]) {
-  const ownTours = tours.filter((tour) => hasSubmitted(tour) || hasResumableDraft(tour));
-  const firstTours = ownTours.length > 0 ? ownTours : tours;
-  return { firstTours, moreTours: tours.filter((tour) => !firstTours.includes(tour)) };
-}
+import { listHomeItems, type HomeItem } from './homeItems';
 
 function NoTours() {
   return (
-    <View className="grow justify-center pb-8">
+    <View className="pt-6">
       <EmptyState
         title="No upcoming tours"
         message="New tours appear here as soon as an organiser publishes them."
@@ -32,32 +30,48 @@ function NoTours() {
   );
 }
 
-function HomeContent({ home }: { home: Home }) {
-  const { firstTours, moreTours } = splitTours(home.tours);
-  if (home.tours.length === 0) return <NoTours />;
+function UpcomingToursLabel() {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
-      <PendingInvitations invitations={home.invitations} />
-      <TourSection title="Upcoming tours" tours={firstTours} />
-      <SuggestionCarousels suggestions={home.suggestions} />
-      <TourSection title="More tours" tours={moreTours} />
-      <InviteCodeButton />
+      <SectionLabel
+        title="Upcoming tours"
+        action={{ label: INVITE_CODE_LABEL, onPress: () => setIsSheetOpen(true) }}
+      />
+      {isSheetOpen && <InviteCodeSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
+}
+
+function renderItem(item: HomeItem): ReactNode {
+  switch (item.kind) {
+    case 'invitations':
+      return <PendingInvitations invitations={item.invitations} />;
+    case 'upcomingLabel':
+      return <UpcomingToursLabel />;
+    case 'moreLabel':
+      return <SectionLabel title="More tours" />;
+    case 'tour':
+      return <TourListCard tour={item.tour} compact={item.isCompact} />;
+    case 'suggestions':
+      return <SuggestionCarousels suggestions={[item.suggestions]} />;
+  }
 }
 
 export function HomeScreen() {
   const homeQuery = useGetHomeQuery();
 
   return (
-    <QueryScreen
+    <QueryListScreen
       hideHeader
       query={homeQuery}
-      heading={<HomeHeading unreadCount={homeQuery.data?.unreadNotificationCount ?? 0} />}
       skeleton={<TourListSkeleton />}
-    >
-      {(home) => <HomeContent home={home} />}
-    </QueryScreen>
+      listHeader={<HomeHeading unreadCount={homeQuery.data?.unreadNotificationCount ?? 0} />}
+      getItems={listHomeItems}
+      getItemKey={({ key }) => key}
+      renderItem={renderItem}
+      emptyState={<NoTours />}
+    />
   );
 }

@@ -6,6 +6,7 @@ import { QueryListScreen } from '@/lib/query/QueryListScreen';
 
 import { TourListCard } from './TourListCard';
 import { TourListSkeleton } from './TourListSkeleton';
+import { isTourActive } from './tourStatus';
 
 interface MyTourItem {
   tour: TourCard;
@@ -37,13 +38,13 @@ export function MyToursScreen() {
       renderItem={({ tour, sectionTitle }) => (
         <>
           {sectionTitle !== null && <SectionLabel title={sectionTitle} />}
-          <TourListCard tour={tour} />
+          <TourListCard tour={tour} compact={!isTourActive(tour)} />
         </>
       )}
       emptyState={
         <EmptyState
           title="No tours yet"
-          message="Tours that you register for are kept here, with any you have not finished."
+          message="Your registrations are kept here, including any that you have not finished."
           action={{ label: 'Browse tours', onPress: () => router.navigate('/') }}
         />
       }

@@ -5,8 +5,8 @@ import {
   Badge,
   Button,
   Card,
+  Icon,
   IconText,
-  Section,
   StepProgress,
   Text,
   Touchable,
@@ -31,6 +31,7 @@ import {
 } from './tourStatus';
 
 const COVER_HEIGHT = 144;
+const THUMBNAIL_SIZE = 64;
 
 function getCoverBadge(tour: TourCard): BadgeProps {
   if (tour.registration && hasSubmitted(tour) && isTourActive(tour)) {
@@ -65,42 +66,66 @@ function DraftProgress({ tour, currentStep }: { tour: TourCard; currentStep: num
   );
 }
 
+function formatDates(tour: TourCard): string {
+  return formatDateRange(tour.startDate, tour.endDate, { withYear: !isTourActive(tour) });
+}
+
+function CoverContent({ tour }: { tour: TourCard }) {
+  return (
+    <>
+      <TourCover seed={tour.id} height={COVER_HEIGHT} />
+      <View className="gap-1 p-4">
+        <Text variant="heading">{tour.title}</Text>
+        <Text variant="secondary" numberOfLines={2}>
+          {joinDetails(formatDates(tour), tour.cities.join(', '))}
+        </Text>
+        <TourOutlook tour={tour} />
+      </View>
+      <View className="absolute inset-x-3 top-3">
+        <Badge {...getCoverBadge(tour)} />
+      </View>
+    </>
+  );
+}
+
+function CompactContent({ tour }: { tour: TourCard }) {
+  return (
+    <View className="flex-row items-center gap-3 p-4">
+      <View className="overflow-hidden rounded-control" style={{ width: THUMBNAIL_SIZE }}>
+        <TourCover seed={tour.id} height={THUMBNAIL_SIZE} />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <Text variant="strong" numberOfLines={2}>
+          {tour.title}
+        </Text>
+        <Text variant="secondary" numberOfLines={1}>
+          {joinDetails(formatDates(tour), tour.cities.join(', '))}
+        </Text>
+        <Badge {...getCoverBadge(tour)} />
+      </View>
+      <Icon name="chevron-forward" size={18} color="textMuted" />
+    </View>
+  );
+}
+
+interface TourListCardProps {
+  tour: TourCard;
+  /** Shrinks the cover to a thumbnail. */
+  compact?: boolean;
+}
+
 /** Opens the golfer's registration once it is submitted, and the tour's details before that. */
-export function TourListCard({ tour }: { tour: TourCard }) {
-  const dates = formatDateRange(tour.startDate, tour.endDate, { withYear: !isTourActive(tour) });
+export function TourListCard({ tour, compact = false }: TourListCardProps) {
   const path = hasSubmitted(tour) ? getRegistrationPath(tour) : (`/tours/${tour.id}` as const);
 
   return (
     <Card flush>
       <Touchable onPress={() => router.push(path)} className="overflow-hidden rounded-t-card">
-        <TourCover seed={tour.id} height={COVER_HEIGHT} />
-        <View className="gap-1 p-4">
-          <Text variant="heading">{tour.title}</Text>
-          <Text variant="secondary" numberOfLines={2}>
-            {joinDetails(dates, tour.cities.join(', '))}
-          </Text>
-          <TourOutlook tour={tour} />
-        </View>
-        <View className="absolute inset-x-3 top-3">
-          <Badge {...getCoverBadge(tour)} />
-        </View>
+        {compact ? <CompactContent tour={tour} /> : <CoverContent tour={tour} />}
       </Touchable>
       {tour.registration && hasResumableDraft(tour) && (
         <DraftProgress tour={tour} currentStep={tour.registration.currentStep} />
       )}
     </Card>
-  );
-}
-
-/** A labelled group of cards. Renders nothing when `tours` is empty. */
-export function TourSection({ title, tours }: { title: string; tours: TourCard[] }) {
-  if (tours.length === 0) return null;
-
-  return (
-    <Section title={title}>
-      {tours.map((tour) => (
-        <TourListCard key={tour.id} tour={tour} />
-      ))}
-    </Section>
   );
 }

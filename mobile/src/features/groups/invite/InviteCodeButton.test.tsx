@@ -8,7 +8,7 @@ import { renderApp } from '@dev/testing/renderApp';
 const getHome = () => buildHome({ tours: [buildTourCard()] });
 
 async function submitCode(text: string) {
-  await userEvent.press(await screen.findByRole('button', { name: 'Enter an invite code' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'I have an invite code' }));
   await userEvent.paste(screen.getByLabelText('Invite code'), text);
   await userEvent.press(screen.getByRole('button', { name: 'Find group' }));
 }

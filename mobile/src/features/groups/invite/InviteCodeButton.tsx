@@ -10,6 +10,8 @@ import { useLazyGetInviteQuery } from '@/lib/api/generated';
 
 import { inviteCodeSchema } from '../inviteCode';
 
+export const INVITE_CODE_LABEL = 'I have an invite code';
+
 const formSchema = z.object({ code: inviteCodeSchema });
 
 interface InviteCodeButtonProps {
@@ -18,7 +20,10 @@ interface InviteCodeButtonProps {
 }
 
 /** Checks the code before it navigates, so that a mistyped one can be corrected in place. */
-function InviteCodeSheet({ tourId, onClose }: InviteCodeButtonProps & { onClose: () => void }) {
+export function InviteCodeSheet({
+  tourId,
+  onClose,
+}: InviteCodeButtonProps & { onClose: () => void }) {
   const [getInvite] = useLazyGetInviteQuery();
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: '' } });
   const { errors, isSubmitting } = form.formState;
@@ -66,7 +71,7 @@ export function InviteCodeButton({ tourId }: InviteCodeButtonProps) {
       <Button
         variant="outline"
         icon="ticket-outline"
-        label="Enter an invite code"
+        label={INVITE_CODE_LABEL}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <InviteCodeSheet tourId={tourId} onClose={() => setIsSheetOpen(false)} />}
