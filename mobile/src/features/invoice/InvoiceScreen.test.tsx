@@ -81,3 +81,9 @@ test('keeps the payments of a cancelled registration', async () => {
   expect(await screen.findByText('PKR 20,000 paid')).toBeOnTheScreen();
   expect(screen.queryByText('Estimated total')).toBeNull();
 });
+
+test('refers to the organiser when a balance has no payment instructions', async () => {
+  await renderInvoice({ balanceAmount: 17000, paymentInstructions: '' });
+
+  expect(await screen.findByText(/^Ask the organiser how to pay/)).toBeOnTheScreen();
+});

@@ -45,7 +45,7 @@ function InvoiceContent({ invoice }: { invoice: Invoice }) {
           {invoice.carpoolAmount > 0 && <CarpoolShareCard invoice={invoice} />}
         </Section>
       )}
-      {invoice.balanceAmount > 0 && !!invoice.paymentInstructions && (
+      {invoice.balanceAmount > 0 && (
         <PaymentInstructions instructions={invoice.paymentInstructions} />
       )}
       {hasPayments && <PaymentHistory payments={invoice.payments} />}

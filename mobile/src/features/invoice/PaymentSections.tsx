@@ -44,14 +44,19 @@ export function PaymentInstructions({ instructions }: { instructions: string }) 
   return (
     <Section title="How to pay">
       <Card>
-        <Text selectable>{instructions}</Text>
-        <Button
-          compact
-          variant="outline"
-          icon="copy-outline"
-          label="Copy payment details"
-          onPress={copyInstructions}
-        />
+        <Text selectable>
+          {instructions ||
+            'Ask the organiser how to pay. Your payment appears here once they record it.'}
+        </Text>
+        {instructions !== '' && (
+          <Button
+            compact
+            variant="outline"
+            icon="copy-outline"
+            label="Copy payment details"
+            onPress={copyInstructions}
+          />
+        )}
       </Card>
     </Section>
   );

@@ -40,6 +40,12 @@ test('Continue is disabled until the box is ticked', async () => {
   expect(await findContinueButton()).toBeDisabled();
 });
 
+test('says why Continue is disabled', async () => {
+  await renderNotes();
+
+  expect(await screen.findByText('Tick the box to continue')).toBeOnTheScreen();
+});
+
 test('accepting starts a registration and opens the wizard', async () => {
   const app = await renderNotes();
 
