@@ -7,6 +7,7 @@ import {
   submitRegistration,
 } from './support/api';
 import { expect, openApp, restartApp, test } from './support/app';
+import { expectStep } from './support/wizard';
 
 test('check 9: after the deadline the summary has no Edit and the server rejects an edit', async ({
   page,
@@ -75,4 +76,27 @@ test('a prompt on the summary opens its tab of Match & Connect', async ({ page }
   await page.getByRole('button', { name: 'No room-mate yet' }).click();
 
   await expect(page.getByRole('tab', { name: 'Rooms', selected: true })).toBeVisible();
+});
+
+test('a golfer changes the room from the summary, cancels and registers again', async ({
+  page,
+}) => {
+  const tour = await createTour({ title: 'Second Thoughts Cup' });
+  const golfer = await createGolfer();
+  await submitRegistration(golfer, tour);
+  await openApp(page, golfer, `/tours/${tour.id}/summary`);
+
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
+  await page.getByRole('button', { name: 'Accommodation' }).click();
+  await page.getByRole('radio', { name: 'Shared room' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByRole('button', { name: 'No room-mate yet' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Cancel registration' }).click();
+  await page.getByRole('button', { name: 'Yes, cancel it' }).click();
+  await page.getByRole('button', { name: 'Register again' }).click();
+  await page.getByRole('checkbox', { name: 'I have read' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+
+  await expectStep(page, 1);
 });

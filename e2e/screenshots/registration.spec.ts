@@ -160,7 +160,7 @@ test('an edit that cancels a room share', async ({ page }) => {
   await submitRegistration(golfer, tour, CHOICES);
   await submitRegistration(roomMate, tour, CHOICES);
   await openApp(page, golfer, `${getWizardPath(tour)}?step=4`);
-  await expectStep(page, 4);
+  await expect(page.getByRole('heading', { name: 'Choose your room' })).toBeVisible();
   await page.context().setOffline(true);
   await page.getByRole('radio', { name: 'Single room' }).click();
   await shareRoom(tour.id, golfer, roomMate);

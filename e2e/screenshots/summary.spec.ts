@@ -27,6 +27,12 @@ test('everything arranged, then cancelled by the golfer', async ({ page }) => {
   await captureQueryStates(page, golfer, `/tours/${tour.id}/summary`, 'summary');
   await openSummary(page, golfer, tour);
   await captureScreen(page, 'summary');
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
+  await captureScreen(page, 'summary-edit-sheet');
+  await page.getByRole('button', { name: 'Accommodation' }).click();
+  await expect(page.getByRole('heading', { name: 'Choose your room' })).toBeVisible();
+  await captureScreen(page, 'summary-edit-room');
+  await page.getByRole('button', { name: 'Done' }).click();
   await captureScreen(page, 'summary-end', { scrollToEnd: true });
 
   await page.getByRole('button', { name: 'Cancel registration' }).click();

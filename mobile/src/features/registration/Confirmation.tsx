@@ -61,7 +61,7 @@ export function Confirmation({ summary }: { summary: Summary }) {
   return (
     <Screen hideHeader footer={footer}>
       <Card flush>
-        <TourCover seed={tour.id} height={128} />
+        <TourCover seed={tour.id} height={144} />
         <View className="gap-3 p-4">
           <View className="flex-row justify-center">
             <Badge

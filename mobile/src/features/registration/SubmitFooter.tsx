@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import { Banner, Button, FooterNote, playSuccessHaptic } from '@/components';
 import { toRequestError } from '@/lib/api/errors';
 import { useSubmitRegistrationMutation, type Tour } from '@/lib/api/generated';
@@ -35,6 +37,9 @@ export function SubmitFooter({ tour, saveStatus, choiceError }: SubmitFooterProp
       {error && !disabledReason && <Banner tone="danger" message={toRequestError(error).message} />}
       <Button label="Submit" disabled={!!disabledReason} onPress={handleSubmit} />
       <FooterNote text={disabledReason ?? 'You can edit until registration closes'} />
+      {tour.status !== 'open' && (
+        <Button compact variant="text" label="Back to Home" onPress={() => router.dismissTo('/')} />
+      )}
     </>
   );
 }

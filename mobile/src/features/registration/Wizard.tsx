@@ -21,7 +21,7 @@ import { WizardBanner } from './WizardBanner';
 
 interface WizardProps {
   summary: Summary;
-  /** Overrides the saved step. */
+  /** Overrides the saved step. For a submitted registration it is the only step shown. */
   requestedStep: number | undefined;
   queryBanner: ReactNode;
 }
@@ -33,6 +33,7 @@ export function Wizard({ summary, requestedStep, queryBanner }: WizardProps) {
   const saveStatus = useAppSelector((state) => selectSaveStatus(state, tour.id));
   const isDraft = registration.status === 'draft';
   const isClosed = tour.status !== 'open';
+  const isSingleStep = !isDraft && requestedStep !== undefined;
 
   const initialStep = requestedStep ?? (isDraft ? registration.currentStep : STEPS.mode);
   const { step, setStep, hasPreviousStep, goBack } = useStepNavigation({
@@ -40,6 +41,7 @@ export function Wizard({ summary, requestedStep, queryBanner }: WizardProps) {
     firstStep: isDraft ? STEPS.mode : initialStep,
   });
   const [validatedStep, setValidatedStep] = useState<number | null>(null);
+  const [returnsToReview, setReturnsToReview] = useState(false);
   const errors = isClosed ? {} : getStepErrors(step, registration);
   const firstError = getFirstError(errors);
   const showsErrors = validatedStep === step;
@@ -59,11 +61,22 @@ export function Wizard({ summary, requestedStep, queryBanner }: WizardProps) {
     router.dismissTo(isDraft ? '/' : `/tours/${tour.id}/summary`);
   }
 
+  function openStepFromReview(selectedStep: number): void {
+    setReturnsToReview(true);
+    setStep(selectedStep);
+  }
+
+  function getStepAction() {
+    if (isSingleStep || step === STEPS.review) return { label: 'Done', navigate: closeWizard };
+    if (returnsToReview) return { label: 'Done', navigate: () => setStep(STEPS.review) };
+    return { label: 'Next', navigate: goToNextStep };
+  }
+
   function renderFooter(): ReactNode {
-    const isReview = step === STEPS.review;
-    if (isReview && isDraft) {
+    if (step === STEPS.review && isDraft) {
       return <SubmitFooter tour={tour} saveStatus={saveStatus} choiceError={firstError} />;
     }
+    const { label, navigate } = getStepAction();
     const estimateLabel = isDraft ? 'Estimated so far' : 'Estimated total';
     return (
       <>
@@ -71,10 +84,7 @@ export function Wizard({ summary, requestedStep, queryBanner }: WizardProps) {
         <AmountFooter
           label={saveStatus === 'local' ? 'Updates on reconnect' : estimateLabel}
           amount={registration.invoice.totalAmount}
-          action={{
-            label: isReview ? 'Done' : 'Next',
-            onPress: () => navigateIfValid(isReview ? closeWizard : goToNextStep),
-          }}
+          action={{ label, onPress: () => navigateIfValid(navigate) }}
         />
       </>
     );
@@ -91,14 +101,14 @@ export function Wizard({ summary, requestedStep, queryBanner }: WizardProps) {
 
   return (
     <Screen
-      title={`Step ${step} of ${STEPS.review}`}
+      title={isSingleStep ? 'Edit' : `Step ${step} of ${STEPS.review}`}
       headerRight={
         !isClosed && <SaveIndicator saveStatus={editor.hasUnsavedText ? 'unsaved' : saveStatus} />
       }
       banner={
         <>
           <WizardBanner tour={tour} saveStatus={saveStatus} queryBanner={queryBanner} />
-          <StepProgress currentStep={step} stepCount={STEPS.review} />
+          {!isSingleStep && <StepProgress currentStep={step} stepCount={STEPS.review} />}
         </>
       }
       footer={renderFooter()}
@@ -118,14 +128,14 @@ export function Wizard({ summary, requestedStep, queryBanner }: WizardProps) {
           invoiceNote={
             saveStatus === 'local' ? 'This estimate updates when you reconnect' : undefined
           }
-          onStepSelect={setStep}
+          onStepSelect={openStepFromReview}
         />
       )}
-      {!isClosed && !editor.hasUnsavedText && (isDraft || step !== STEPS.review) && (
+      {isDraft && !isClosed && !editor.hasUnsavedText && (
         <Button
           compact
           variant="text"
-          label={isDraft ? 'Finish later' : 'Finish editing'}
+          label="Finish later"
           className="self-center"
           onPress={closeWizard}
         />

@@ -25,7 +25,6 @@ export function WizardBanner({ tour, saveStatus, queryBanner }: WizardBannerProp
       : '';
     return (
       <Banner
-        tone="accent"
         icon="lock-closed-outline"
         title={tour.status === 'cancelled' ? 'Tour cancelled' : 'Registration closed'}
         message={`Your choices can no longer be changed.${contact}`}

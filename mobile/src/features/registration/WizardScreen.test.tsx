@@ -81,6 +81,15 @@ describe('moving between steps', () => {
     expectStep(2);
   });
 
+  test('returns to the review after a step that was opened from it', async () => {
+    await renderWizard({ registration: { currentStep: 5 } });
+    await pressControl('button', /^Travel/);
+
+    await pressControl('button', 'Done');
+
+    expectStep(5);
+  });
+
   test('leaves on Back from the first step', async () => {
     await renderWizard();
 
@@ -186,6 +195,20 @@ describe('submitting', () => {
     expect(screen.getByRole('alert', { name: /taking too long/ })).toBeOnTheScreen();
   });
 
+  test('opens the important notes when the server says that they were not accepted', async () => {
+    const { app, server } = await renderWizard({ registration });
+    app.api.setHandlers({
+      submitRegistration: () => {
+        server.setFields({ notesAcceptedAt: null });
+        throw createApiError(409, { code: 'notes_not_accepted', message: 'Read the notes first.' });
+      },
+    });
+
+    await pressControl('button', 'Submit');
+
+    expect(screen).toHavePathname('/tours/tour-1/notes');
+  });
+
   test('is disabled while a choice is missing', async () => {
     await renderWizard({ registration: { ...registration, roomType: null } });
 
@@ -202,6 +225,14 @@ describe('after the deadline', () => {
 
     expect(screen.getByText('Registration closed')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: /Shared room/ })).toBeDisabled();
+  });
+
+  test('offers a way out of a draft that can no longer be submitted', async () => {
+    await renderWizard({ summary, registration: { currentStep: 5 } });
+
+    await pressControl('button', 'Back to Home');
+
+    expect(screen).toHavePathname('/');
   });
 
   test('moves between steps without saving', async () => {

@@ -36,7 +36,6 @@ function buildCar(isDriver: boolean) {
 test('ends on the summary without submitting again', async () => {
   const { app } = await renderWizard({ registration, path });
 
-  await pressControl('button', 'Next');
   await pressControl('button', 'Done');
 
   expect(screen).toHavePathname('/tours/tour-1/summary');

@@ -45,7 +45,7 @@ describe('offline', () => {
     await app.setOnline(false);
     await pressControl('radio', /Shared room/);
 
-    await pressControl('button', 'Finish editing');
+    await pressControl('button', 'Done');
 
     expect(screen.getByText(/the estimate update here when you reconnect/)).toBeOnTheScreen();
   });

@@ -105,7 +105,7 @@ describe('special instructions', () => {
 
     await pressControl('button', 'Next');
 
-    expect(screen.getByText(/Shorten the special instructions/)).toBeOnTheScreen();
+    expect(screen.getByText(/Shorten the special instructions at stop 1/)).toBeOnTheScreen();
     expect(screen.getByRole('progressbar', { name: 'Step 3 of 5' })).toBeOnTheScreen();
   });
 });

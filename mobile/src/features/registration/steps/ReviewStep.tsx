@@ -44,8 +44,11 @@ export function ReviewStep({
         <ListCard>
           <ListRow
             icon="car-sport"
-            title={departureCity ? `From ${departureCity}` : 'Travel'}
-            subtitle={transportMode ? TRANSPORT_MODE_LABELS[transportMode] : NOT_CHOSEN}
+            title="Travel"
+            subtitle={joinDetails(
+              departureCity && `From ${departureCity}`,
+              transportMode ? TRANSPORT_MODE_LABELS[transportMode] : NOT_CHOSEN,
+            )}
             onPress={() => onStepSelect(STEPS.travel)}
           />
           <ListRow

@@ -21,8 +21,9 @@ export function getStepErrors(step: number, choices: Choices): ChoiceErrors {
   if (covers(STEPS.travel) && !choices.transportMode) {
     errors.transportMode = 'Choose a way to travel';
   }
-  if (covers(STEPS.play) && choices.stopChoices.some((choice) => isOverlong(choice.instructions))) {
-    errors.stopChoices = `Shorten the special instructions to ${MAX_INSTRUCTIONS_LENGTH} characters`;
+  const overlongIndex = choices.stopChoices.findIndex((choice) => isOverlong(choice.instructions));
+  if (covers(STEPS.play) && overlongIndex >= 0) {
+    errors.stopChoices = `Shorten the special instructions at stop ${overlongIndex + 1} to ${MAX_INSTRUCTIONS_LENGTH} characters`;
   }
   if (covers(STEPS.room) && !choices.roomType) errors.roomType = 'Choose a single or a shared room';
   return errors;

@@ -89,8 +89,8 @@ function GroupRow({ summary: { tour, group } }: SummaryProps) {
     return (
       <ListRow
         icon="people"
-        title="Registered on your own"
-        subtitle="Start a group with friends"
+        title="Not in a group"
+        subtitle="Start or join one with friends"
         subtitleColor="accent"
         onPress={openGroup}
       />

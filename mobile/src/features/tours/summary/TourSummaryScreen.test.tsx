@@ -73,14 +73,24 @@ test.each([
 });
 
 test.each([
-  ['Edit', '/tours/tour-1/register'],
-  ['View invoice', '/tours/tour-1/invoice'],
-])('"%s" opens %s', async (name, expectedPath) => {
+  ['Travel', 2],
+  ['Golf', 3],
+  ['Accommodation', 4],
+])('Edit, then "%s" opens step %d of the wizard', async (topic, expectedStep) => {
   await renderSummary();
 
-  await pressButton(name);
+  await pressButton('Edit');
+  await userEvent.press(screen.getByRole('button', { name: new RegExp(`^${topic}`) }));
 
-  expect(screen).toHavePathname(expectedPath);
+  expect(screen).toHavePathnameWithParams(`/tours/tour-1/register?step=${expectedStep}`);
+});
+
+test('"View invoice" opens the invoice', async () => {
+  await renderSummary();
+
+  await pressButton('View invoice');
+
+  expect(screen).toHavePathname('/tours/tour-1/invoice');
 });
 
 test('has neither Edit nor prompts after the deadline', async () => {

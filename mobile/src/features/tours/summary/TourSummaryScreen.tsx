@@ -23,12 +23,10 @@ import { AnnouncementsSection } from './AnnouncementsSection';
 import { ArrangementsCard } from './ArrangementsCard';
 import { CancellationDetails } from './CancellationDetails';
 import { ContactsSection } from './ContactsSection';
+import { EditChoicesButton } from './EditChoicesButton';
 import { InactiveRegistration } from './InactiveRegistration';
 import { ItineraryCard } from './ItineraryCard';
 import { SummaryHeading } from './SummaryHeading';
-
-/** Step 1 only chooses between registering alone and in a group, which has its own row here. */
-const FIRST_EDITABLE_STEP = 2;
 
 const SKELETON = (
   <Skeleton>
@@ -104,14 +102,11 @@ export function TourSummaryScreen() {
   const summaryQuery = useGetSummaryQuery({ tourId });
   const loadedSummary = summaryQuery.currentData;
   const isEditable = loadedSummary?.tour.status === 'open' && hasSubmitted(loadedSummary);
-  const openWizard = () => router.push(`/tours/${tourId}/register?step=${FIRST_EDITABLE_STEP}`);
 
   return (
     <QueryScreen
       title="Tour summary"
-      headerRight={
-        isEditable && <Button compact variant="text" label="Edit" onPress={openWizard} />
-      }
+      headerRight={isEditable && <EditChoicesButton tourId={tourId} />}
       query={summaryQuery}
       skeleton={SKELETON}
       renderError={(error) => renderNotRegistered(error, tourId)}
