@@ -3162,9 +3162,18 @@ paths:
                 $ref: '#/components/schemas/ApiError'
     patch:
       operationId: updateRegistration
-      description: 'Refusals: 409 `registration_closed`, `arrangement_conflict`; 400
-        `stop_not_found`.'
+      description: 'Refusals: 409 `registration_closed`, `arrangement_conflict`, `outdated_edit`;
+        400 `stop_not_found`.'
       parameters:
+      - in: query
+        name: sequenceNumber
+        schema:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+        description: Increases with each request of a session. A request below a saved
+          one is refused.
       - in: path
         name: tourId
         schema:

@@ -52,6 +52,8 @@ class Registration(BaseModel):
     # Orders the waitlist.
     submitted_at = models.DateTimeField(null=True)
     updated_at = models.DateTimeField(auto_now=True)
+    # The highest `sequenceNumber` of a saved edit, by the id of the session that sent it.
+    sequence_numbers = models.JSONField(default=dict)
 
     class Meta:
         indexes = [models.Index(fields=["tour", "status"], name="registration_status_index")]

@@ -4,6 +4,9 @@ from apps.common.fields import CityField, NoteField
 from apps.common.limits import MAX_INSTRUCTIONS_LENGTH, MAX_STOP_COUNT
 from apps.registrations.models import LAST_STEP, Equipment, Holes, RoomType, TransportMode
 
+# JavaScript's `Number.MAX_SAFE_INTEGER`.
+MAX_SEQUENCE_NUMBER = 2**53 - 1
+
 
 class StopChoiceSerializer(serializers.Serializer):
     stop_id = serializers.UUIDField()
@@ -36,6 +39,15 @@ class RegistrationChangeSerializer(serializers.Serializer):
         max_length=10,
         required=False,
         help_text="The `conflicts` of a 409 `arrangement_conflict` that the golfer agreed to cancel.",
+    )
+
+
+class EditSequenceQuerySerializer(serializers.Serializer):
+    sequence_number = serializers.IntegerField(
+        min_value=0,
+        max_value=MAX_SEQUENCE_NUMBER,
+        required=False,
+        help_text="Increases with each request of a session. A request below a saved one is refused.",
     )
 
 

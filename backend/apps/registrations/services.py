@@ -46,7 +46,7 @@ def update_registration(*, registration: Registration, changes: Mapping[str, Any
     if registration.status != RegistrationStatus.DRAFT:
         require_complete_registration(registration=registration)
     has_changed_stop_choice = update_stop_choices(registration=registration, choice_changes=choice_changes)
-    registration.save(update_fields=[*changed_fields, "updated_at"])
+    registration.save(update_fields=[*changed_fields, "sequence_numbers", "updated_at"])
     return has_changed_stop_choice or bool(changed_fields - {"current_step"})
 
 

@@ -1,5 +1,11 @@
-import type { PatchedRegistrationChangeRequest, Registration, Summary } from '@/lib/api/generated';
+import type {
+  PatchedRegistrationChangeRequest,
+  Registration,
+  Summary,
+  UpdateRegistrationApiArg,
+} from '@/lib/api/generated';
 
+import { createApiError } from './errors';
 import { buildRegistration, buildSummary } from './fixtures/tours';
 import type { Handlers } from './types';
 
@@ -10,6 +16,8 @@ export function buildDraft(overrides: Partial<Registration> = {}): Registration 
 
 /** Stores one registration, as the server would. Tests add any refusals themselves. */
 export class FakeRegistration {
+  private lastSequenceNumber = 0;
+
   constructor(public summary: Summary = buildSummary({ registration: buildDraft() })) {}
 
   get registration(): Registration {
@@ -27,6 +35,14 @@ export class FakeRegistration {
       Object.assign({}, choice, ...stopChanges.filter(({ stopId }) => stopId === choice.stopId)),
     );
     return this.setFields({ ...fields, stopChoices });
+  }
+
+  /** Applies the request unless one with a higher `sequenceNumber` came first. */
+  applyRequest({ body, sequenceNumber = 0 }: UpdateRegistrationApiArg): Registration {
+    if (sequenceNumber < this.lastSequenceNumber)
+      throw createApiError(409, { code: 'outdated_edit' });
+    this.lastSequenceNumber = sequenceNumber;
+    return this.applyPatch(body);
   }
 
   readonly handlers = {

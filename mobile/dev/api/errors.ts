@@ -16,3 +16,9 @@ export function createTimeoutError(): AxiosError {
 export function createUnreachableError(): AxiosError {
   return new AxiosError('Network error', AxiosError.ERR_NETWORK);
 }
+
+/** An answer from a proxy in front of the API, whose body is not in the API's error format. */
+export function createProxyError(status: number): AxiosError<unknown> {
+  const error = createApiError(status);
+  return Object.assign(error, { response: { ...error.response, data: '<h1>Blocked</h1>' } });
+}

@@ -15,6 +15,7 @@ from apps.flights.services import release_flights
 from apps.groups.services import release_group_membership
 from apps.registrations.models import Registration, RegistrationStatus
 from apps.registrations.selectors import get_registration, select_active_registrations
+from apps.registrations.sequence import EditSequence, advance_sequence
 from apps.registrations.services import create_registration, submit_draft, update_registration
 from apps.registrations.waitlist import promote_waitlist
 from apps.rooms.services import release_room
@@ -49,7 +50,12 @@ def start_registration(*, tour_id: UUID, user: User, organiser: User | None = No
 
 
 def save_registration(
-    *, tour_id: UUID, user: User, changes: Mapping[str, Any], organiser: User | None = None
+    *,
+    tour_id: UUID,
+    user: User,
+    changes: Mapping[str, Any],
+    organiser: User | None = None,
+    sequence: EditSequence | None = None,
 ) -> Registration:
     """Apply the validated fields of `RegistrationChangeSerializer`."""
     field_changes = dict(changes)
@@ -61,6 +67,7 @@ def save_registration(
         draft = drafts.select_related("tour").select_for_update(of=["self"], no_key=True).first()
         if draft is not None:
             require_open_registration(tour=draft.tour, by_organiser=organiser is not None)
+            advance_sequence(registration=draft, sequence=sequence)
             has_changed = update_registration(registration=draft, changes=field_changes)
             # A draft that the organiser started is announced when they submit it.
             if has_changed and organiser is not None and draft.notes_accepted_at is not None:
@@ -73,6 +80,7 @@ def save_registration(
         tour = lock_tour(tour_id=tour_id)
         require_open_registration(tour=tour, by_organiser=organiser is not None)
         registration = get_registration(tour_id=tour_id, user_id=user.id)
+        advance_sequence(registration=registration, sequence=sequence)
         resolve_contradictions(
             registration=registration,
             changes=field_changes,

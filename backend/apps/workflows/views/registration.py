@@ -8,7 +8,12 @@ from apps.accounts.authentication import AuthenticatedRequest
 from apps.common.views import parse_input
 from apps.registrations.models import Registration
 from apps.registrations.selectors import get_registration
-from apps.registrations.serializers import NotesAcceptanceSerializer, RegistrationChangeSerializer
+from apps.registrations.sequence import EditSequence
+from apps.registrations.serializers import (
+    EditSequenceQuerySerializer,
+    NotesAcceptanceSerializer,
+    RegistrationChangeSerializer,
+)
 from apps.workflows.selectors.registration_details import build_registration_details
 from apps.workflows.serializers.registrations import RegistrationSerializer
 from apps.workflows.services.registration import (
@@ -41,13 +46,22 @@ class RegistrationView(APIView):
 
     @extend_schema(
         operation_id="updateRegistration",
-        description="Refusals: 409 `registration_closed`, `arrangement_conflict`; 400 `stop_not_found`.",
+        description=(
+            "Refusals: 409 `registration_closed`, `arrangement_conflict`, `outdated_edit`; "
+            "400 `stop_not_found`."
+        ),
+        parameters=[EditSequenceQuerySerializer],
         request=RegistrationChangeSerializer,
         responses=RegistrationSerializer,
     )
     def patch(self, request: AuthenticatedRequest, tour_id: UUID) -> Response:
         changes = parse_input(RegistrationChangeSerializer, request.data)
-        return render_registration(save_registration(tour_id=tour_id, user=request.user, changes=changes))
+        number = parse_input(EditSequenceQuerySerializer, request.query_params).get("sequence_number")
+        sequence = None if number is None else EditSequence(session_id=request.auth.id, number=number)
+        registration = save_registration(
+            tour_id=tour_id, user=request.user, changes=changes, sequence=sequence
+        )
+        return render_registration(registration)
 
 
 class SubmitRegistrationView(APIView):

@@ -114,7 +114,11 @@ describe('choices', () => {
     await pressControl('radio', /Organiser transport/);
 
     expect(app.api.getRequests('updateRegistration')).toEqual([
-      { tourId: 'tour-1', body: { transportMode: 'organiser' } },
+      {
+        tourId: 'tour-1',
+        sequenceNumber: expect.any(Number),
+        body: { transportMode: 'organiser' },
+      },
     ]);
   });
 

@@ -67,7 +67,11 @@ test('sends the id of the room share that the golfer agreed to cancel', async ()
   await pressControl('button', 'Make the change');
 
   expect(app.api.getRequests('updateRegistration')).toEqual([
-    { tourId: 'tour-1', body: { roomType: 'single', confirmedCancellationIds: ['share-1'] } },
+    {
+      tourId: 'tour-1',
+      sequenceNumber: expect.any(Number),
+      body: { roomType: 'single', confirmedCancellationIds: ['share-1'] },
+    },
   ]);
 });
 

@@ -15,6 +15,8 @@ import {
 } from '@/components';
 import type { TourCard } from '@/lib/api/generated';
 import { formatDateRange, formatRelativeDay, joinDetails } from '@/lib/formatting';
+import { useAppSelector } from '@/lib/store/hooks';
+import { selectUnsyncedChanges } from '@/lib/sync/selectors';
 
 import {
   getRegistrationPath,
@@ -54,7 +56,11 @@ function TourOutlook({ tour }: { tour: TourCard }) {
   );
 }
 
-function DraftProgress({ tour, currentStep }: { tour: TourCard; currentStep: number }) {
+function DraftProgress({ tour, savedStep }: { tour: TourCard; savedStep: number }) {
+  const currentStep = useAppSelector(
+    (state) => selectUnsyncedChanges(state, tour.id).currentStep ?? savedStep,
+  );
+
   return (
     <View className="flex-row flex-wrap items-center gap-3 px-4 pb-4">
       <View className="grow basis-28 gap-1.5">
@@ -124,7 +130,7 @@ export function TourListCard({ tour, compact = false }: TourListCardProps) {
         {compact ? <CompactContent tour={tour} /> : <CoverContent tour={tour} />}
       </Touchable>
       {tour.registration && hasResumableDraft(tour) && (
-        <DraftProgress tour={tour} currentStep={tour.registration.currentStep} />
+        <DraftProgress tour={tour} savedStep={tour.registration.currentStep} />
       )}
     </Card>
   );

@@ -3,7 +3,7 @@ import type { AxiosInstance, ResponseType } from 'axios';
 
 import { sessionExpired } from '@/lib/session/actions';
 
-import { toRequestError, type RequestError } from './errors';
+import { getApiStatus, toRequestError, type RequestError } from './errors';
 
 export interface HttpRequest {
   url: string;
@@ -31,7 +31,7 @@ const sendRequest: BaseQueryFn<HttpRequest, unknown, RequestError> = async (
   } catch (cause) {
     const error = toRequestError(cause);
     // A late 401 for an earlier token must not end the current session.
-    if (error.status === 401 && token && token === readToken(getState())) {
+    if (getApiStatus(error) === 401 && token && token === readToken(getState())) {
       dispatch(sessionExpired());
     }
     return { error };

@@ -42,8 +42,15 @@ export function toRequestError(error: unknown): RequestError {
   return { ...createRequestError('response'), ...(isApiError(data) && data), status };
 }
 
+/** Returns the status of an answer from the API itself, and undefined for one from a proxy. */
+export function getApiStatus(error: unknown): number | undefined {
+  const { code, kind, status } = toRequestError(error);
+  // Only a body in the API's error format replaces the default `code`, which equals `kind`.
+  return code === kind ? undefined : status;
+}
+
 /** Returns whether the server refused the request itself, so that repeating it cannot succeed. */
 export function isRefusal(error: unknown): boolean {
-  const { status } = toRequestError(error);
+  const status = getApiStatus(error);
   return status !== undefined && REFUSAL_STATUSES.includes(status);
 }

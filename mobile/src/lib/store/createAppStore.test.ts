@@ -1,4 +1,4 @@
-import { createApiError, createUnreachableError } from '@dev/api/errors';
+import { createApiError, createProxyError, createUnreachableError } from '@dev/api/errors';
 import { buildUser } from '@dev/api/fixtures/accounts';
 import { InMemoryApi } from '@dev/api/InMemoryApi';
 import { createTestServices, createTestStore } from '@dev/testing/createTestStore';
@@ -58,6 +58,15 @@ describe('requests', () => {
     await store.dispatch(fetchUser());
 
     expect(selectToken(store.getState())).toBeNull();
+  });
+
+  test('a 401 from a proxy keeps the session', async () => {
+    const { server, store } = await startApp();
+    server.setHandlers({ getMe: () => Promise.reject(createProxyError(401)) });
+
+    await store.dispatch(fetchUser());
+
+    expect(selectToken(store.getState())).toBe('first-token');
   });
 
   test('a 401 for an earlier token keeps the current session', async () => {

@@ -37,7 +37,12 @@ export function createRootReducer() {
     ),
     push: persistSlice({ key: 'push', version: 1, schema: storedPushSchema }, pushSlice.reducer),
     queue: persistSlice(
-      { key: 'queue', version: 1, schema: storedQueueSchema, whitelist: ['edits', 'refusals'] },
+      {
+        key: 'queue',
+        version: 1,
+        schema: storedQueueSchema,
+        whitelist: ['edits', 'refusals', 'sequenceNumber'],
+      },
       queueSlice.reducer,
     ),
     session: persistSlice(

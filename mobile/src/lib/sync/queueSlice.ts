@@ -2,6 +2,7 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { randomUUID } from 'expo-crypto';
 
 import type { RequestError } from '@/lib/api/errors';
+import { api } from '@/lib/api/generated';
 import { sessionStarted, signedOut } from '@/lib/session/actions';
 
 import { isSuperseded } from './changes';
@@ -12,12 +13,20 @@ interface QueueState {
   edits: Edit[];
   /** Refused edits that the user has not dismissed yet. */
   refusals: Refusal[];
+  /** Numbers the latest request. The server refuses a request that arrives after a higher one. */
+  sequenceNumber: number;
   isReplaying: boolean;
   /** Consecutive replays that ended in a retryable failure. */
   failureCount: number;
 }
 
-const initialState: QueueState = { edits: [], refusals: [], isReplaying: false, failureCount: 0 };
+const initialState: QueueState = {
+  edits: [],
+  refusals: [],
+  sequenceNumber: 0,
+  isReplaying: false,
+  failureCount: 0,
+};
 
 /** Starts a replay without waiting for the retry delay. */
 export const replayRequested = createAction('queue/replayRequested');
@@ -54,6 +63,10 @@ export const queueSlice = createSlice({
     refusalsDismissed(state, { payload: editIds }: PayloadAction<string[]>) {
       state.refusals = state.refusals.filter(({ edit }) => !editIds.includes(edit.id));
     },
+    /** The payload is the current time, which keeps the number increasing if the stored one is lost. */
+    sequenceAdvanced(state, { payload: timestamp }: PayloadAction<number>) {
+      state.sequenceNumber = Math.max(state.sequenceNumber + 1, timestamp);
+    },
     replayStarted(state) {
       state.isReplaying = true;
     },
@@ -76,6 +89,10 @@ export const queueSlice = createSlice({
       .addCase(signedOut, (state) => {
         state.edits = [];
         state.refusals = [];
+      })
+      // Edits of a cancelled registration must not reach a later one for the same tour.
+      .addMatcher(api.endpoints.cancelRegistration.matchFulfilled, (state, { payload }) => {
+        state.edits = state.edits.filter((edit) => edit.tourId !== payload.tourId);
       });
   },
 });
@@ -85,6 +102,7 @@ export const {
   editsSynced,
   editRefused,
   refusalsDismissed,
+  sequenceAdvanced,
   replayStarted,
   replayFinished,
   replayFailed,

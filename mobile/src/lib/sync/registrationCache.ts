@@ -1,12 +1,19 @@
 import { isAnyOf, type Middleware, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
 
-import { api, type Registration, type Summary } from '@/lib/api/generated';
+import { api, type Registration, type Summary, type TourCard } from '@/lib/api/generated';
 import { selectUser } from '@/lib/session/sessionSlice';
 import { serverDataChanged } from '@/lib/store/freshnessSlice';
 import type { AppThunk, RootState, ThunkExtra } from '@/lib/store/types';
 
-const { getSummary, getTour, startRegistration, submitRegistration, updateRegistration } =
-  api.endpoints;
+const {
+  getHome,
+  getMyTours,
+  getSummary,
+  getTour,
+  startRegistration,
+  submitRegistration,
+  updateRegistration,
+} = api.endpoints;
 
 const isRegistrationResponse = isAnyOf(
   startRegistration.matchFulfilled,
@@ -26,10 +33,30 @@ function selectSummaryWith(state: RootState, registration: Registration): Summar
   return { tour, registration, group: null, car: null, room: null, flights: [], announcements: [] };
 }
 
+/** Writes the wizard's step to the cached tour cards, which an autosave does not refetch. */
+function cacheCurrentStep({ tourId, currentStep }: Registration): AppThunk {
+  function setCurrentStep(tours: TourCard[]): void {
+    const registration = tours.find((tour) => tour.id === tourId)?.registration;
+    if (registration) registration.currentStep = currentStep;
+  }
+
+  return (dispatch, getState) => {
+    dispatch(api.util.updateQueryData('getHome', undefined, ({ tours }) => setCurrentStep(tours)));
+    dispatch(
+      api.util.updateQueryData('getMyTours', undefined, ({ drafts }) => setCurrentStep(drafts)),
+    );
+    // A running request may predate the write, and would then restore the older step.
+    const isLoading =
+      getHome.select()(getState()).isLoading || getMyTours.select()(getState()).isLoading;
+    if (isLoading) dispatch(serverDataChanged());
+  };
+}
+
 function cacheRegistration(registration: Registration): AppThunk {
   return (dispatch, getState) => {
     // The response can arrive after its user has signed out.
     if (registration.userId !== selectUser(getState())?.id) return;
+    dispatch(cacheCurrentStep(registration));
     const arg = { tourId: registration.tourId };
     const summary = selectSummaryWith(getState(), registration);
     const isSummaryLoading = getSummary.select(arg)(getState()).isLoading;
@@ -49,7 +76,7 @@ function cacheRegistration(registration: Registration): AppThunk {
   };
 }
 
-/** Copies the response of each write to a registration into the cached summary and invoice. */
+/** Copies the response of each write to a registration into the cached cards, summary and invoice. */
 export const cacheRegistrationResponses: Middleware = (store) => (next) => (action) => {
   const result = next(action);
   const dispatch = store.dispatch as ThunkDispatch<RootState, ThunkExtra, UnknownAction>;

@@ -3,7 +3,7 @@ import { FakeRegistration } from '@dev/api/FakeRegistration';
 import { startQueueHarness, type QueueHarness } from '@dev/testing/startQueueHarness';
 import fc from 'fast-check';
 
-import { api } from '@/lib/api/generated';
+import { api, type UpdateRegistrationApiArg } from '@/lib/api/generated';
 
 import { applyChanges, type RegistrationChanges } from './changes';
 import { MAX_RETRY_DELAY_MS } from './replayScheduler';
@@ -36,10 +36,12 @@ const eventArbitrary = fc.oneof(
   { weight: 3, arbitrary: fc.constantFrom('disconnect', 'reconnect', 'restart', 'refetch') },
 );
 
-type Outcome = 'success' | 'lostResponse' | 429 | 500;
+type Outcome = 'success' | 'lostResponse' | 'delayedRequest' | 429 | 500;
 
 /** What happens to each request in turn. Later requests succeed. */
-const outcomesArbitrary = fc.array(fc.constantFrom<Outcome>('success', 'lostResponse', 429, 500));
+const outcomesArbitrary = fc.array(
+  fc.constantFrom<Outcome>('success', 'lostResponse', 'delayedRequest', 429, 500),
+);
 
 type Event = typeof eventArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
@@ -50,22 +52,29 @@ function sleep(milliseconds: number) {
 /** A write commits after half the latency, so a kill can fall on either side of the commit. */
 function installWeakConnection(app: QueueHarness, outcomes: Outcome[]) {
   const remainingOutcomes = [...outcomes];
+  const delayedRequests: UpdateRegistrationApiArg[] = [];
   app.api.setHandlers({
     getSummary: async () => {
       const { summary } = app.server;
       await sleep(LATENCY_MS * 3);
       return summary;
     },
-    updateRegistration: async ({ body }) => {
+    updateRegistration: async (request) => {
       const outcome = remainingOutcomes.shift();
+      if (outcome === 'delayedRequest') delayedRequests.push(request);
       await sleep(LATENCY_MS / 2);
+      if (outcome === 'delayedRequest') throw createTimeoutError();
       if (typeof outcome === 'number') throw createApiError(outcome);
-      const registration = app.server.applyPatch(body);
+      const registration = app.server.applyRequest(request);
       await sleep(LATENCY_MS / 2);
       if (outcome === 'lostResponse') throw createTimeoutError();
       return registration;
     },
   });
+
+  /** Delivers the requests that timed out on the phone, which no longer receives the answers. */
+  return () =>
+    Promise.allSettled(delayedRequests.map(async (request) => app.server.applyRequest(request)));
 }
 
 function fetchSummary() {
@@ -97,7 +106,7 @@ test('the phone always shows the last choices, and the server ends with them', a
       const app = await startQueueHarness();
       await app.store.dispatch(fetchSummary());
       await app.settle();
-      installWeakConnection(app, outcomes);
+      const deliverDelayedRequests = installWeakConnection(app, outcomes);
       const expected = new FakeRegistration();
 
       for (const event of events) {
@@ -107,6 +116,7 @@ test('the phone always shows the last choices, and the server ends with them', a
       }
       await app.setOnline(true);
       await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS * (outcomes.length + 1));
+      await deliverDelayedRequests();
 
       expect(selectHasUnsyncedEdits(app.store.getState())).toBe(false);
       expect(app.server.registration).toEqual(expected.registration);

@@ -1,9 +1,9 @@
-import { createApiError, createTimeoutError } from '@dev/api/errors';
+import { createApiError, createProxyError, createTimeoutError } from '@dev/api/errors';
 import { buildUser } from '@dev/api/fixtures/accounts';
 import { startQueueHarness, type QueueHarness } from '@dev/testing/startQueueHarness';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { api } from '@/lib/api/generated';
+import { api, API_SCHEMA_VERSION } from '@/lib/api/generated';
 import { sessionExpired, signedOut } from '@/lib/session/actions';
 import { selectToken } from '@/lib/session/sessionSlice';
 import { appForegrounded } from '@/lib/store/freshnessSlice';
@@ -125,6 +125,44 @@ describe('sending', () => {
   });
 });
 
+describe('the sequence number', () => {
+  function getSequenceNumberIncrease() {
+    const requests = app.api.getRequests('updateRegistration');
+    return Number(requests[1]?.sequenceNumber) - Number(requests[0]?.sequenceNumber);
+  }
+
+  test('increases across a restart although the clock went back', async () => {
+    await app.queueEdit({ roomType: 'shared' });
+    await app.restart();
+    jest.setSystemTime(Date.now() - 3_600_000);
+
+    await app.queueEdit({ roomType: 'single' });
+
+    expect(getSequenceNumberIncrease()).toBeGreaterThan(0);
+  });
+
+  test('increases although the stored queue was lost', async () => {
+    await app.queueEdit({ roomType: 'shared' });
+    await AsyncStorage.removeItem('persist:queue');
+    await app.restart();
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    await app.queueEdit({ roomType: 'single' });
+
+    expect(getSequenceNumberIncrease()).toBeGreaterThan(0);
+  });
+});
+
+test('cancelling a registration discards its waiting edits', async () => {
+  failRequest(1, createApiError(500));
+  app.api.setHandlers({ cancelRegistration: () => app.server.setFields({ status: 'cancelled' }) });
+  await app.queueEdit({ roomType: 'shared' });
+
+  await app.store.dispatch(api.endpoints.cancelRegistration.initiate({ tourId: 'tour-1' }));
+
+  expect(hasUnsyncedEdits()).toBe(false);
+});
+
 describe('a failure that is not a refusal', () => {
   test.each([408, 429, 500])('%i in mid-queue is retried before later edits', async (status) => {
     await queueThreeToursOffline();
@@ -146,6 +184,14 @@ describe('a failure that is not a refusal', () => {
     await app.signIn();
 
     expect(getSentTourIds()).toEqual(['a', 'b', 'b', 'c']);
+  });
+
+  test.each([403, 404])('%i from a proxy keeps the edit', async (status) => {
+    failRequest(1, createProxyError(status));
+
+    await app.queueEdit({ roomType: 'shared' });
+
+    expect(hasUnsyncedEdits()).toBe(true);
   });
 
   test('a lost response is sent again and reported to no one', async () => {
@@ -241,6 +287,17 @@ describe('storage', () => {
     await app.restart();
 
     expect(app.store.getState().queue.edits).toHaveLength(3);
+  });
+
+  test('an app update that discards the cache still sends the queue', async () => {
+    await queueThreeToursOffline();
+    const storedCache = { queries: '{}', _persist: `{"version":${API_SCHEMA_VERSION + 1}}` };
+    await AsyncStorage.setItem('persist:api', JSON.stringify(storedCache));
+
+    await app.restart();
+    await app.setOnline(true);
+
+    expect(getSentTourIds()).toEqual(['a', 'b', 'c']);
   });
 
   test('a malformed queue is discarded and the session is kept', async () => {

@@ -10,6 +10,7 @@ import {
   replayFailed,
   replayFinished,
   replayStarted,
+  sequenceAdvanced,
 } from './queueSlice';
 import { selectEdits, selectHasUnsyncedEdits } from './selectors';
 import type { Edit } from './storedQueue';
@@ -26,10 +27,11 @@ function takeBatch(edits: Edit[], tourId: string): Edit[] {
 
 /** Sends `batch` in one request, and removes it from the queue if the server takes it. */
 function sendBatch(tourId: string, batch: Edit[]): AppThunk<Promise<RequestError | null>> {
-  return async (dispatch, _getState, { flushStorage }) => {
+  return async (dispatch, getState, { flushStorage }) => {
     const body = mergeChanges(batch.map((edit) => edit.changes));
+    const { sequenceNumber } = getState().queue;
     const { error } = await dispatch(
-      api.endpoints.updateRegistration.initiate({ tourId, body }, { track: false }),
+      api.endpoints.updateRegistration.initiate({ tourId, sequenceNumber, body }, { track: false }),
     );
     if (error) return toRequestError(error);
 
@@ -51,6 +53,7 @@ export function replayQueue(): AppThunk<Promise<void>> {
     while (canReplay(getState())) {
       const edits = selectEdits(getState());
       const [oldest] = edits;
+      dispatch(sequenceAdvanced(Date.now()));
       await flushStorage();
       // A newer edit is not stored yet, or the session ended during the write.
       if (!oldest || selectEdits(getState()) !== edits) continue;

@@ -41,6 +41,7 @@ const refusalSchema = z.object({
 export const storedQueueSchema = z.object({
   edits: z.array(editSchema),
   refusals: z.array(refusalSchema).catch([]),
+  sequenceNumber: z.number().catch(0),
 });
 
 export type Edit = z.infer<typeof editSchema>;

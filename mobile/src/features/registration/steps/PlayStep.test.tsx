@@ -46,7 +46,11 @@ test('sends only the changed field of the changed stop', async () => {
   await chooseAtStop(2, /9 holes/);
 
   expect(app.api.getRequests('updateRegistration')).toEqual([
-    { tourId: 'tour-1', body: { stopChoices: [{ stopId: 'stop-2', holes: 9 }] } },
+    {
+      tourId: 'tour-1',
+      sequenceNumber: expect.any(Number),
+      body: { stopChoices: [{ stopId: 'stop-2', holes: 9 }] },
+    },
   ]);
 });
 
