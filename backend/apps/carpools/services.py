@@ -94,11 +94,10 @@ def accept_seat(*, tour: Tour, seat: CarSeat, actor: User) -> None:
     carpool = get_carpool(car_id=seat.car_id)
     require_free_seat(carpool=carpool, passenger=seat.user)
     occupy_seat(tour=tour, seat=seat)
-    car_text = (
-        f"{carpool.car.driver.name}'s car for {tour.title}. "
-        f"Each share is now {format_amount(carpool.next_share_amount)}."
-    )
+    details = f"car for {tour.title}. Each share is now {format_amount(carpool.next_share_amount)}."
+    car_text = f"{carpool.car.driver.name}'s {details}"
     texts = {other.user_id: f"{seat.user.name} has a seat in {car_text}" for other in carpool.seats}
+    texts[carpool.car.driver_id] = f"{seat.user.name} has a seat in your {details}"
     texts[seat.user_id] = f"You have a seat in {car_text}"
     notify_occupants(car=carpool.car, texts=texts, actor=actor, notification_type=NotificationType.ACCEPTED)
 
@@ -114,6 +113,7 @@ def cancel_seat(*, tour: Tour, seat: CarSeat, actor: User) -> None:
     car_text = f"{carpool.car.driver.name}'s car for {tour.title}"
     share_text = f"Each share is now {format_amount(carpool.calculate_share_after(occupant_change=-1))}."
     texts = {other.user_id: f"{seat.user.name} left {car_text}. {share_text}" for other in carpool.seats}
+    texts[carpool.car.driver_id] = f"{seat.user.name} left your car for {tour.title}. {share_text}"
     texts[seat.user_id] = f"{actor.name} cancelled your seat in {car_text}."
     texts[seat.user_id] += describe_restored_fee(tour=tour, seat=seat)
     notify_occupants(car=carpool.car, texts=texts, actor=actor, notification_type=NotificationType.CANCELLED)

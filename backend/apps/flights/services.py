@@ -1,6 +1,7 @@
 """Writes to flights. The caller holds the tour lock and has checked the deadline and the actor."""
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass
 from uuid import UUID
 
 from django.db.models import Q
@@ -15,6 +16,15 @@ from apps.matches.services import set_request_status, withdraw_requests
 from apps.notifications.models import NotificationScreen, NotificationType
 from apps.notifications.services import notify_each_user
 from apps.tours.models import Stop, Tour
+
+
+@dataclass(frozen=True)
+class Departure:
+    """A golfer's departure from the flight at `stop`. `successor_id` is its new creator, if that changed."""
+
+    stop: Stop
+    remaining_ids: list[UUID]
+    successor_id: UUID | None
 
 
 def create_flight(*, tour: Tour, stop: Stop, creator: User) -> Flight:
@@ -55,22 +65,24 @@ def cancel_member(*, tour: Tour, member: FlightMember, actor: User) -> None:
         raise ForbiddenError(
             "member_drawn", "The organiser placed this golfer here. Ask the organiser to move them."
         )
-    remove_member(tour=tour, member=member, actor=actor)
+    departure = vacate_spot(tour=tour, member=member)
+    texts = describe_departures(tour=tour, golfer=member.user, departures=[departure])
+    texts[member.user_id] = f"{actor.name} took you out of the flight at {member.stop.course_name}."
+    notify_members(
+        flight=member.flight, texts=texts, actor=actor, notification_type=NotificationType.FLIGHT_CHANGE
+    )
 
 
-def remove_member(*, tour: Tour, member: FlightMember, actor: User) -> None:
+def vacate_spot(*, tour: Tour, member: FlightMember) -> Departure:
     """Take an accepted member out. The earliest member succeeds a creator; an empty flight is deleted."""
     flight = member.flight
     remaining_members = [other for other in get_roster(flight_id=flight.id).members if other.id != member.id]
     set_request_status(request=member, status=RequestStatus.CANCELLED)
-    course_name = member.stop.course_name
-    texts = {
-        other.user_id: f"{member.user.name} left your flight at {course_name}." for other in remaining_members
-    }
-    texts[member.user_id] = f"{actor.name} took you out of the flight at {course_name}."
 
+    successor_id = None
     if member.user_id == flight.creator_id:
         # The pending requests were between other golfers and this creator.
+        course_name = member.stop.course_name
         text = f"{member.user.name} left the flight at {course_name}, so the request to join it has ended."
         withdraw_flight_requests(
             tour=tour, condition=Q(flight=flight), golfer_ids=[member.user_id], text=text
@@ -78,16 +90,36 @@ def remove_member(*, tour: Tour, member: FlightMember, actor: User) -> None:
         if remaining_members:
             flight.creator = remaining_members[0].user
             flight.save(update_fields=["creator"])
-            texts[flight.creator_id] += " You now answer requests to join it."
-    notify_members(flight=flight, texts=texts, actor=actor, notification_type=NotificationType.FLIGHT_CHANGE)
+            successor_id = flight.creator_id
     if not remaining_members:
         Flight.objects.filter(id=flight.id).delete()
+    return Departure(member.stop, [other.user_id for other in remaining_members], successor_id)
+
+
+def describe_departures(*, tour: Tour, golfer: User, departures: Sequence[Departure]) -> dict[UUID, str]:
+    """Return one text for each flightmate, however many of `departures` concern them."""
+    texts = {}
+    for user_id in {user_id for departure in departures for user_id in departure.remaining_ids}:
+        stops = [departure.stop for departure in departures if user_id in departure.remaining_ids]
+        if len(stops) == 1:
+            texts[user_id] = f"{golfer.name} left your flight at {stops[0].course_name}."
+        else:
+            texts[user_id] = f"{golfer.name} left your flight at {len(stops)} stops of {tour.title}."
+        if any(departure.successor_id == user_id for departure in departures):
+            texts[user_id] += " You now answer requests to join it."
+    return texts
 
 
 def release_flights(*, tour: Tour, user: User) -> None:
     """Take `user` out of their flight at every stop, and cancel their pending flight requests."""
-    for member in select_members().filter(tour=tour, user=user, status=RequestStatus.ACCEPTED):
-        remove_member(tour=tour, member=member, actor=user)
+    members = select_members().filter(tour=tour, user=user, status=RequestStatus.ACCEPTED)
+    departures = [vacate_spot(tour=tour, member=member) for member in members]
+    notify_each_user(
+        text_by_user_id=describe_departures(tour=tour, golfer=user, departures=departures),
+        notification_type=NotificationType.FLIGHT_CHANGE,
+        screen=NotificationScreen.FLIGHTS,
+        tour_id=tour.id,
+    )
     text = f"{user.name} is no longer looking for a flight on {tour.title}."
     withdraw_flight_requests(tour=tour, condition=Q(user=user), golfer_ids=[user.id], text=text)
 

@@ -58,6 +58,23 @@ def test_a_driver_who_cancels_notifies_three_passengers_once_and_removes_their_s
     assert [each.get_line("transport")["amount"] for each in passengers] == [0, 0, 0]
 
 
+def test_a_flightmate_at_several_stops_is_told_once_about_a_cancellation(tour, bilal, omar):
+    for stop in tour.stops.all():
+        bilal.accept(omar.request_flight(bilal.create_flight(stop)))
+
+    cancel_registration(omar)
+
+    assert bilal.list_notification_texts() == ["Omar left your flight at 2 stops of Margalla Spring Tour."]
+
+
+def test_a_driver_is_told_that_a_passenger_left_their_own_car(bilal, omar):
+    bilal.accept(omar.request_seat(bilal.create_car()))
+
+    cancel_registration(omar)
+
+    assert bilal.list_notification_texts()[-1].startswith("Omar left your car for")
+
+
 def test_a_golfer_can_register_again_after_cancelling(bilal):
     cancel_registration(bilal)
 
