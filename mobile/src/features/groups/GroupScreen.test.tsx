@@ -3,12 +3,14 @@ import { screen } from '@testing-library/react-native';
 import type { Group } from '@/lib/api/generated';
 import { createApiError, createUnreachableError } from '@dev/api/errors';
 import { buildGroup, buildGroupLeader, buildGroupMember } from '@dev/api/fixtures/groups';
+import { buildRegistrationState, buildTour } from '@dev/api/fixtures/tours';
 import type { Handlers } from '@dev/api/types';
 import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 
 const tourId = 'tour-margalla';
 const path = `/tours/${tourId}/group`;
+const getTour = () => buildTour({ registration: buildRegistrationState() });
 
 function renderGroup(group: Group, handlers: Handlers = {}) {
   return renderApp({ path, handlers: { getGroup: () => group, ...handlers } });
@@ -44,8 +46,18 @@ describe('without a group', () => {
     expect(await screen.findByText('You are not in a group')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['without a registration', { registration: null }],
+    ['after the deadline', { status: 'closed', registration: buildRegistrationState() }],
+  ] as const)('offers the tour instead of a new group %s', async (_title, overrides) => {
+    await renderApp({ path, handlers: { getTour: () => buildTour(overrides) } });
+
+    expect(await screen.findByRole('button', { name: 'View the tour' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Create a group' })).toBeNull();
+  });
+
   test('shows the group after creating it', async () => {
-    const app = await renderApp({ path });
+    const app = await renderApp({ path, handlers: { getTour } });
     app.api.setHandlers({ createGroup: () => buildGroup(), getGroup: () => buildGroup() });
 
     await pressButton('Create a group');
@@ -57,7 +69,7 @@ describe('without a group', () => {
     const createGroup = () => {
       throw createApiError(409, { message: 'Registration closed' });
     };
-    await renderApp({ path, handlers: { createGroup } });
+    await renderApp({ path, handlers: { getTour, createGroup } });
 
     await pressButton('Create a group');
 

@@ -80,6 +80,12 @@ test('says so when a link names a tour without a place', async () => {
   expect(await screen.findByText(/That tour is over, or you have no place/)).toBeOnTheScreen();
 });
 
+test('says so when a link names a tour and the user has no other', async () => {
+  await renderConnect(buildHome(), { path: '/connect?tourId=tour-cancelled' });
+
+  expect(await screen.findByText(/That tour is over, or you have no place/)).toBeOnTheScreen();
+});
+
 test('loads the board on Retry after an error', async () => {
   const getCarpoolBoard = () => {
     throw createApiError(500, { message: 'Karwan has a problem.' });

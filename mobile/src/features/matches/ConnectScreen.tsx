@@ -11,6 +11,7 @@ import { NoTourState } from './NoTourState';
 import { TourSwitcher } from './TourSwitcher';
 
 const TITLE = 'Match & Connect';
+const UNAVAILABLE_TOUR_MESSAGE = 'That tour is over, or you have no place on it.';
 
 function isMatchableTour({ status, registration }: TourCard): boolean {
   return registration?.status === 'submitted' && (status === 'open' || status === 'closed');
@@ -30,6 +31,12 @@ export function ConnectScreen() {
     return (
       <Screen hideHeader banner={homeView.banner} onRefresh={homeView.onRefresh}>
         <ScreenHeading title={TITLE} subtitle="Carpools, flights and room-mates" />
+        {home && !!params.tourId && (
+          <Banner
+            message={UNAVAILABLE_TOUR_MESSAGE}
+            onDismiss={() => router.setParams({ tourId: undefined })}
+          />
+        )}
         {home ? <NoTourState tours={home.tours} /> : homeView.placeholder}
       </Screen>
     );
@@ -51,7 +58,7 @@ export function ConnectScreen() {
       </View>
       {!!params.tourId && params.tourId !== tour.id && (
         <Banner
-          message={`That tour is over, or you have no place on it. This is ${tour.title}.`}
+          message={`${UNAVAILABLE_TOUR_MESSAGE} This is ${tour.title}.`}
           onDismiss={() => router.setParams({ tourId: tour.id })}
         />
       )}

@@ -23,7 +23,7 @@ export function FullGroupState({ user, onClose }: { user: User | null; onClose: 
       <EmptyState
         {...texts}
         message="All four places are taken. You can still register on your own or start another group."
-        action={{ label: 'Close', onPress: onClose }}
+        action={{ label: 'Browse tours', onPress: () => openFirstScreen(user) }}
       />
     );
   }

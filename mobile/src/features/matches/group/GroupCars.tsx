@@ -8,12 +8,13 @@ import { ArrangementCard } from '../ArrangementCard';
 import { describeFreeSeats } from '../descriptions';
 import { PromptCard } from '../PromptCard';
 import { AssignSeatSheet, UnassignSeatSheet } from './CarAssignmentSheets';
+import { buildConnectAction } from './buildConnectAction';
 import { canAssign, MemberTravelRow, type MemberAction } from './MemberTravelRow';
 
 const TRANSPORT_DESCRIPTIONS: Record<TransportMode, string> = {
-  ownCar: 'Has a car, not listed',
+  ownCar: 'Own car, no seats offered',
   needSeat: 'Needs a seat',
-  organiser: 'Takes the organiser’s transport',
+  organiser: 'Organiser transport',
 };
 
 function describeTransport({ hasOutsideCar, transportMode }: MemberTravel): string {
@@ -25,6 +26,7 @@ function GroupCarCard({ travel, car }: { travel: GroupTravel; car: AssignableCar
   const passengers = travel.members.filter(
     ({ carId, golfer }) => carId === car.id && golfer.id !== car.driver.id,
   );
+  const isMyCar = travel.members.some(({ isMe, carId }) => isMe && carId === car.id);
   const outsiderCount = car.passengers.length - passengers.length;
 
   function buildRemoveAction({ golfer }: MemberTravel): MemberAction {
@@ -50,6 +52,11 @@ function GroupCarCard({ travel, car }: { travel: GroupTravel; car: AssignableCar
       names={[car.driver, ...car.passengers].map(({ name }) => name)}
       emptySlotCount={car.freeSeatCount}
       shareAmount={car.shareAmount}
+      menu={
+        isMyCar
+          ? { title: 'Car options', actions: [buildConnectAction(travel, 'carpool')] }
+          : undefined
+      }
     >
       {passengers.map((member) => (
         <MemberTravelRow

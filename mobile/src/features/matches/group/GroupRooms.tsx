@@ -5,12 +5,14 @@ import type { MenuAction } from '@/components';
 import type { GroupTravel, MemberTravel } from '@/lib/api/generated';
 import { formatList, formatMoney, getFirstName } from '@/lib/formatting';
 import { useFreshQuery } from '@/lib/query/useFreshQuery';
+import { useCurrentUser } from '@/lib/session/useCurrentUser';
 
 import { ArrangementCard } from '../ArrangementCard';
 import { useListBoardPagesInfiniteQuery } from '../board/boardPages';
 import { PromptCard } from '../PromptCard';
 import { IncomingRequests } from '../requests/IncomingRequests';
 import { OutgoingRequests } from '../requests/OutgoingRequests';
+import { buildConnectAction } from './buildConnectAction';
 import { canAssign } from './MemberTravelRow';
 import { UnassignRoomSheet, type RoomPair } from './RoomAssignmentSheets';
 import { UnpairedMembers } from './UnpairedMembers';
@@ -25,6 +27,7 @@ function listRoomPairs(members: readonly MemberTravel[]): RoomPair[] {
 }
 
 function GroupRoomCard({ travel, pair }: { travel: GroupTravel; pair: RoomPair }) {
+  const user = useCurrentUser();
   const [isUnassigning, setIsUnassigning] = useState(false);
   const names = pair.map(({ name }) => name);
   const unassignAction: MenuAction = {
@@ -33,7 +36,10 @@ function GroupRoomCard({ travel, pair }: { travel: GroupTravel; pair: RoomPair }
     destructive: true,
     onPress: () => setIsUnassigning(true),
   };
-  const menu = { title: `Room of ${formatList(names)}`, actions: [unassignAction] };
+  const isMyRoom = pair.some(({ id }) => id === user.id);
+  const action = canAssign(travel)
+    ? unassignAction
+    : isMyRoom && buildConnectAction(travel, 'rooms');
 
   return (
     <>
@@ -42,7 +48,7 @@ function GroupRoomCard({ travel, pair }: { travel: GroupTravel; pair: RoomPair }
         subtitle="Sharing a room"
         names={names}
         shareAmount={travel.sharedRoomFee}
-        menu={canAssign(travel) ? menu : undefined}
+        menu={action ? { title: `Room of ${formatList(names)}`, actions: [action] } : undefined}
       />
       {isUnassigning && (
         <UnassignRoomSheet travel={travel} pair={pair} onClose={() => setIsUnassigning(false)} />

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Banner } from '@/components';
+import { openConnect } from '@/features/tours/summary/connectLinks';
 import { useAssignGroupFlightsMutation, useGetGroupTravelQuery } from '@/lib/api/generated';
 import { formatList } from '@/lib/formatting';
 import { useFreshQuery } from '@/lib/query/useFreshQuery';
@@ -26,7 +26,7 @@ export function PlayTogetherCard({ tourId }: { tourId: string }) {
     const hasFlights = isMatchable && players.some(({ isMe }) => isMe);
     const action = {
       label: 'See flights',
-      onPress: () => router.dismissTo(`/connect?tourId=${tourId}&tab=flights`),
+      onPress: () => openConnect({ tourId, tab: 'flights' }),
     };
     return (
       <PromptCard

@@ -60,7 +60,16 @@ describe('Cars', () => {
       members: [buildMemberTravel(omar, { transportMode: 'organiser' })],
     });
 
-    expect(await screen.findByText('Takes the organiser’s transport')).toBeOnTheScreen();
+    expect(await screen.findByText('Organiser transport')).toBeOnTheScreen();
+  });
+
+  test('a golfer opens their own car in Match & Connect', async () => {
+    await renderGroup('cars', travelWithCar);
+
+    await pressButton('Car options');
+    await pressButton(/Open in Match & Connect/);
+
+    expect(screen).toHavePathname('/connect');
   });
 
   test('the leader assigns a seat after seeing the new share', async () => {
