@@ -4,6 +4,8 @@ import { callApi, createTour, requestApi } from './support/api';
 import { expect, openApp, test as baseTest } from './support/app';
 import { createCarpool, createFlight, createParticipant, createRoomShare } from './support/matches';
 
+const BOARD_PAGE_SIZE = 20;
+
 /** `otherPage` is a second golfer's phone. */
 const test = baseTest.extend<{ otherPage: Page }>({
   otherPage: async ({ browser }, runTest) => {
@@ -146,4 +148,20 @@ test('what a leader arranges appears on the member’s boards', async ({ page })
   await expect(page.getByText('2 of 4 players')).toHaveCount(tour.stops.length);
   await page.getByRole('tab', { name: 'Rooms' }).click();
   await expect(page.getByText('Sharing with Ayesha')).toBeVisible();
+});
+
+test('scrolling a board loads the golfers beyond its first page', async ({ page }) => {
+  const tour = await createTour({ title: 'Paging Tour' });
+  const driver = await createParticipant(tour, { name: 'Ayesha Khan' });
+  await createCarpool(tour, driver, []);
+  for (let index = 0; index < BOARD_PAGE_SIZE; index += 1) await createParticipant(tour, {});
+  // Golfers from another city are ranked last.
+  await createParticipant(tour, { name: 'Zain Abbas' }, { departureCity: 'Quetta' });
+  await openApp(page, driver, '/connect');
+  await page.getByRole('heading', { name: 'Need a seat' }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText('Zain Abbas')).toBeVisible({ timeout: 1000 });
+  }).toPass();
 });

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   callApi,
   createGolfer,
@@ -14,7 +12,9 @@ import {
   createParticipant,
   createRoomShare,
 } from '../support/matches';
-import { captureQueryStates, captureScreen } from '../support/screenshots';
+import { captureQueryStates, captureScreen, captureWhenVisible } from '../support/screenshots';
+import { pressButton } from '../support/tourEditor';
+import { createLongTour } from './tourScenarios';
 
 const LONG_NAME = 'Sahibzadi Mehr-un-Nisa Khan Yousafzai';
 
@@ -57,15 +57,6 @@ async function createTourWithGolfers(title: string) {
   return { tour, ayesha, sana, omar, bilal, mehr, ali };
 }
 
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name }).last().click();
-}
-
-async function captureWhenShown(page: Page, text: string, name: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test('a driver', async ({ page }) => {
   const { tour, ayesha, sana, omar, bilal } = await createTourWithGolfers('Lahore Classic');
   await submitRegistration(ayesha, await createTour({ title: 'Bhurban Pines Weekend' }));
@@ -75,10 +66,10 @@ test('a driver', async ({ page }) => {
   const path = `/connect?tourId=${tour.id}`;
 
   await openApp(page, ayesha, path);
-  await captureWhenShown(page, 'Waiting for your answer', 'carpool-driver');
+  await captureWhenVisible(page, 'Waiting for your answer', 'carpool-driver');
   await captureScreen(page, 'carpool-driver-end', { scrollToEnd: true });
   await openApp(page, ayesha, path);
-  await pressButton(page, 'Change tour');
+  await pressButton(page, /Change tour/);
   await captureScreen(page, 'tour-switcher');
   await pressButton(page, 'Close');
   await pressButton(page, 'Car options');
@@ -86,13 +77,13 @@ test('a driver', async ({ page }) => {
   await pressButton(page, 'Remove Sana Malik');
   await captureScreen(page, 'remove-passenger');
   await openApp(page, ayesha, `/tours/${tour.id}/car`);
-  await captureWhenShown(page, 'when every seat is taken', 'car-form');
+  await captureWhenVisible(page, 'when every seat is taken', 'car-form');
   await openApp(page, sana, path);
-  await captureWhenShown(page, 'Your seat', 'carpool-passenger');
+  await captureWhenVisible(page, 'Your seat', 'carpool-passenger');
   await captureQueryStates(page, ayesha, path, 'connect');
   await expireDeadline(tour);
   await openApp(page, ayesha, path);
-  await captureWhenShown(page, 'Registration closed', 'connect-closed');
+  await captureWhenVisible(page, 'Registration closed', 'connect-closed');
 });
 
 test('a golfer with nothing arranged', async ({ page }) => {
@@ -111,17 +102,17 @@ test('a golfer with nothing arranged', async ({ page }) => {
     .getByText('Play with Omar')
     .evaluate((card) => card.scrollIntoView({ block: 'center', inline: 'center' }));
   await captureScreen(page, 'home-suggestions-end');
-  await pressButton(page, 'See all');
-  await captureWhenShown(page, 'Cars with a free seat', 'carpool-cars');
+  await pressButton(page, /See all/);
+  await captureWhenVisible(page, 'Cars with a free seat', 'carpool-cars');
   await pressButton(page, 'Request a seat from Bilal Ahmed');
   await captureScreen(page, 'request-seat');
   await openApp(page, ayesha, '/connect?tab=flights');
-  await captureWhenShown(page, 'Flights with an open spot', 'flights-open');
+  await captureWhenVisible(page, 'Flights with an open spot', 'flights-open');
   await page.getByRole('radio', { name: 'Bhurban' }).click();
-  await captureWhenShown(page, 'No open flights at this stop', 'flights-empty');
+  await captureWhenVisible(page, 'No open flights at this stop', 'flights-empty');
   await page.getByRole('tab', { name: 'Rooms' }).click();
-  await captureWhenShown(page, LONG_NAME, 'rooms-open');
-  await pressButton(page, 'Search');
+  await captureWhenVisible(page, LONG_NAME, 'rooms-open');
+  await pressButton(page, /Search/);
   await page.getByRole('textbox', { name: 'Search by name' }).fill('sana');
   await expect(page.getByRole('button', { name: LONG_NAME })).toBeHidden();
   await captureScreen(page, 'search');
@@ -134,10 +125,10 @@ test('a golfer with a flight and a room', async ({ page }) => {
   await createRoomShare(tour, ayesha, sana);
 
   await openApp(page, ayesha, '/connect?tab=flights');
-  await captureWhenShown(page, 'Waiting for your answer', 'flights-creator');
+  await captureWhenVisible(page, 'Waiting for your answer', 'flights-creator');
   await captureScreen(page, 'flights-creator-end', { scrollToEnd: true });
   await openApp(page, ayesha, '/connect?tab=rooms');
-  await captureWhenShown(page, 'Sharing with Sana', 'rooms-shared');
+  await captureWhenVisible(page, 'Sharing with Sana', 'rooms-shared');
   await pressButton(page, 'Room options');
   await pressButton(page, 'Cancel room share');
   await captureScreen(page, 'cancel-room');
@@ -152,24 +143,62 @@ test('a group', async ({ page }) => {
   const path = `/tours/${tour.id}/group`;
 
   await openApp(page, ayesha, path);
-  await captureWhenShown(page, 'Tee off as a group', 'group-play-together');
+  await captureWhenVisible(page, 'Tee off as a group', 'group-play-together');
   await page.getByRole('tab', { name: 'Cars' }).click();
-  await captureWhenShown(page, 'Not in a group car', 'group-cars');
+  await captureWhenVisible(page, 'Not in a group car', 'group-cars');
   await pressButton(page, 'Assign a seat to Omar Raza');
   await captureScreen(page, 'group-assign-seat');
   await openApp(page, ayesha, `${path}?tab=rooms`);
-  await captureWhenShown(page, 'Omar and Bilal', 'group-rooms');
+  await captureWhenVisible(page, 'Omar and Bilal', 'group-rooms');
   await openApp(page, sana, `${path}?tab=rooms`);
-  await captureWhenShown(page, 'Ask to share', 'group-rooms-member');
+  await captureWhenVisible(page, 'A leader can pair', 'group-rooms-member');
+  await callApi(ayesha, 'assignGroupFlights', { tourId: tour.id });
+  await openApp(page, sana, path);
+  await captureWhenVisible(page, 'One flight at every stop', 'group-plays-together');
+});
+
+test('long names, twelve stops and seven-digit amounts', async ({ page }) => {
+  const tour = await createLongTour();
+  const tourId = tour.id;
+  const mehr = await createParticipant(tour, { name: LONG_NAME, gender: 'female' });
+  const ali = await createParticipant(tour, {
+    name: 'صاحبزادہ محمد علی خان یوسفزئی',
+    gender: 'male',
+  });
+  const omar = await createParticipant(tour, { name: 'Omar Raza', gender: 'male' });
+  const sana = await createParticipant(tour, { name: 'Sana Malik', gender: 'female' });
+  const { inviteCode: code } = await callApi(mehr, 'createGroup', { tourId });
+  for (const member of [ali, omar]) await callApi(member, 'joinGroup', { code });
+  await createCarpool(tour, mehr, [ali], {
+    seatsTotal: 6,
+    totalCost: 9_999_999,
+    departureCity: 'Dera Ghazi Khan',
+  });
+  await callApi(mehr, 'assignGroupFlights', { tourId });
+  await callApi(sana, 'createRoomShare', { tourId, body: { partnerId: mehr.user.id } });
+
+  await openApp(page, ali, '/connect');
+  await captureWhenVisible(page, 'Your seat', 'long-carpool');
+  await openApp(page, mehr, `/connect?tab=flights&stopId=${tour.stops.at(-2)?.id}`);
+  await captureWhenVisible(page, 'Golfers without a flight', 'long-flights');
+  await openApp(page, mehr, `/tours/${tourId}/group?tab=rooms`);
+  await captureWhenVisible(page, 'Waiting for your answer', 'long-group-rooms');
+  await captureScreen(page, 'long-group-rooms-end', { scrollToEnd: true });
+  await openApp(page, sana, '/connect');
+  await pressButton(page, `Request a seat from ${LONG_NAME}`);
+  await captureScreen(page, 'long-request-seat');
+  await openApp(page, omar);
+  await page.getByText('is driving').evaluate((card) => card.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'long-home-suggestions');
 });
 
 test('empty states', async ({ page }) => {
   await openApp(page, await createGolfer({ name: 'Hamza Sheikh' }), '/connect');
-  await captureWhenShown(page, 'Travel in good company', 'connect-no-tour');
+  await captureWhenVisible(page, 'Travel in good company', 'connect-no-tour');
   const tour = await createTour({ title: 'Karachi Coast Tour', capacity: 1 });
   const golfer = await createParticipant(tour, { name: 'Noor Baig', gender: 'unspecified' });
   await openApp(page, golfer, '/connect?tab=rooms');
-  await captureWhenShown(page, 'Share within your group', 'rooms-group-only');
+  await captureWhenVisible(page, 'Share within your group', 'rooms-group-only');
   await openApp(page, await createParticipant(tour, { name: 'Zara Qureshi' }), '/connect');
-  await captureWhenShown(page, 'You are on the waitlist', 'connect-waitlisted');
+  await captureWhenVisible(page, 'You are on the waitlist', 'connect-waitlisted');
 });

@@ -88,3 +88,9 @@ export async function captureQueryStates(
   await captureScreen(page, `${name}-offline`);
   await page.context().setOffline(false);
 }
+
+/** Captures the screen as `name` once it shows `text`. */
+export async function captureWhenVisible(page: Page, text: string, name: string): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}
