@@ -39,6 +39,7 @@ export * from './primitives/Touchable';
 export * from './primitives/haptics';
 export * from './primitives/tones';
 export * from './primitives/useAnnouncement';
+export * from './primitives/useIsLargeText';
 export * from './screen/AmountFooter';
 export * from './screen/CoverScreen';
 export * from './screen/ListScreen';

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '../primitives/Text';
+import { useIsLargeText } from '../primitives/useIsLargeText';
 import { IconButton } from './IconButton';
 
 export interface NumberStepperProps {
@@ -20,9 +21,11 @@ export function NumberStepper({
   max,
   onChange,
 }: NumberStepperProps) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-2">
+      <View className={isLargeText ? 'w-full' : 'flex-1'}>
         <Text variant="strong">{label}</Text>
         {!!description && <Text variant="secondary">{description}</Text>}
       </View>

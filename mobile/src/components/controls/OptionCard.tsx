@@ -8,6 +8,7 @@ import { playSelectionHaptic } from '../primitives/haptics';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { useIsLargeText } from '../primitives/useIsLargeText';
 
 interface OptionCardProps {
   title: string;
@@ -30,6 +31,8 @@ export function OptionCard({
   disabled = false,
   onPress,
 }: OptionCardProps) {
+  const isLargeText = useIsLargeText();
+
   function handlePress(): void {
     playSelectionHaptic();
     onPress();
@@ -48,7 +51,7 @@ export function OptionCard({
         disabled && !selected && 'opacity-50',
       )}
     >
-      {icon && <IconDisc icon={icon} />}
+      {icon && !isLargeText && <IconDisc icon={icon} />}
       <View className="flex-1 gap-0.5">
         <Text variant="strong">{title}</Text>
         {!!description && <Text variant="secondary">{description}</Text>}

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { joinDetails } from '@/lib/formatting';
 
@@ -7,9 +7,8 @@ import { FieldError } from '../forms/FieldError';
 import { playSelectionHaptic } from '../primitives/haptics';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { useIsLargeText } from '../primitives/useIsLargeText';
 import type { OptionValue, SelectionProps } from './option';
-
-const LARGE_FONT_SCALE = 1.3;
 
 export interface OptionTilesProps<Value extends OptionValue> extends SelectionProps<
   Value,
@@ -29,8 +28,8 @@ export function OptionTiles<Value extends OptionValue>({
   error,
   disabled = false,
 }: OptionTilesProps<Value>) {
-  const { fontScale } = useWindowDimensions();
-  const hasTwoColumns = options.length === 4 || fontScale > LARGE_FONT_SCALE;
+  const isLargeText = useIsLargeText();
+  const hasTwoColumns = options.length === 4 || isLargeText;
 
   return (
     <View className="gap-2">

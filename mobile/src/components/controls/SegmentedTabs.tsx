@@ -33,6 +33,7 @@ export function SegmentedTabs<Value extends OptionValue>({
               color={isSelected ? 'onPrimary' : 'text'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
             >
               {label}
             </Text>

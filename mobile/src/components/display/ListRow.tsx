@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { Icon, type IconName } from '../primitives/Icon';
 import { Text, type TextColor } from '../primitives/Text';
 import type { Tone } from '../primitives/tones';
 import { Touchable } from '../primitives/Touchable';
+import { useIsLargeText } from '../primitives/useIsLargeText';
 import { Avatar } from './Avatar';
 import { IconDisc } from './IconDisc';
 
@@ -39,10 +41,12 @@ export function ListRow({
   onPress,
   disabled = false,
 }: ListRowProps) {
+  // Large text gets the full width: `icon` is omitted, and `trailing` and `action` move under it.
+  const isLargeText = useIsLargeText();
   const hasChevron = onPress && !disabled && trailing === undefined && !action;
   const content = (
     <>
-      {icon && <IconDisc icon={icon} tone={disabled ? 'neutral' : iconTone} />}
+      {icon && !isLargeText && <IconDisc icon={icon} tone={disabled ? 'neutral' : iconTone} />}
       {avatarName !== undefined && <Avatar name={avatarName} />}
       <View className="flex-1">
         <Text variant="strong" color={disabled ? 'textMuted' : titleColor}>
@@ -53,15 +57,16 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {!!trailing && isLargeText && <View className="items-start pt-1">{trailing}</View>}
       </View>
-      {!!trailing && <View className="max-w-[45%] items-end">{trailing}</View>}
+      {!!trailing && !isLargeText && <View className="max-w-[45%] items-end">{trailing}</View>}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </>
   );
 
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
+    <View className={clsx(!isLargeText && 'flex-row items-center gap-2')}>
+      <View className={clsx(!isLargeText && 'flex-1')}>
         {onPress ? (
           <Touchable onPress={onPress} disabled={disabled} className={ROW_CLASS}>
             {content}
@@ -70,7 +75,9 @@ export function ListRow({
           <View className={ROW_CLASS}>{content}</View>
         )}
       </View>
-      {!!action && <View className="max-w-[50%] py-1">{action}</View>}
+      {!!action && (
+        <View className={isLargeText ? 'items-end pb-3' : 'max-w-[50%] py-1'}>{action}</View>
+      )}
     </View>
   );
 }

@@ -1,7 +1,9 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text, type TextColor } from '../primitives/Text';
+import { useIsLargeText } from '../primitives/useIsLargeText';
 
 const VARIANTS = {
   regular: { labelVariant: 'body', valueVariant: 'strong' },
@@ -19,13 +21,19 @@ interface ValueRowProps {
 /** A label with its value at the end of the row, read out as one element. */
 export function ValueRow({ label, value, variant = 'regular', valueColor }: ValueRowProps) {
   const { labelVariant, valueVariant } = VARIANTS[variant];
+  // With large text, a value that does not fit beside its label wraps under it.
+  const isLargeText = useIsLargeText();
 
   return (
-    <View accessible className="flex-row gap-3">
-      <Text variant={labelVariant} className="flex-1">
+    <View accessible className={clsx('flex-row gap-x-3', isLargeText && 'flex-wrap')}>
+      <Text variant={labelVariant} className={isLargeText ? 'shrink' : 'flex-1'}>
         {label}
       </Text>
-      <Text variant={valueVariant} color={valueColor} className="max-w-[60%] text-right">
+      <Text
+        variant={valueVariant}
+        color={valueColor}
+        className={clsx('text-right', isLargeText ? 'shrink grow' : 'max-w-[60%]')}
+      >
         {value}
       </Text>
     </View>

@@ -16,6 +16,9 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
   danger: 'alert-circle-outline',
 };
 
+/** A banner is often fixed, so a higher scale would leave little room for the content. */
+const MAX_BANNER_FONT_SCALE = 1.5;
+
 interface BannerProps {
   message: string;
   title?: string;
@@ -36,11 +39,20 @@ export function Banner({ message, title, tone = 'info', icon, action, onDismiss 
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={color} />
       <View className="flex-1">
         {!!title && (
-          <Text variant="secondaryStrong" color={color}>
+          <Text
+            variant="secondaryStrong"
+            color={color}
+            maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
+          >
             {title}
           </Text>
         )}
-        <Text role={isAlert ? 'alert' : undefined} variant="secondary" color="text">
+        <Text
+          role={isAlert ? 'alert' : undefined}
+          variant="secondary"
+          color="text"
+          maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
+        >
           {message}
         </Text>
         {action && <Button compact variant="text" className="-mb-2 self-start" {...action} />}

@@ -6,7 +6,7 @@ import { countCodePoints, formatNumber } from '@/lib/formatting';
 import { useThemeColors, useThemeName } from '@/lib/theme';
 
 import { Icon, type IconName } from '../primitives/Icon';
-import { Text } from '../primitives/Text';
+import { MAX_FONT_SCALE, Text } from '../primitives/Text';
 import { FieldFrame, getFieldBoxClassName, type FieldProps } from './FieldFrame';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'className' | 'style'> {
@@ -68,6 +68,7 @@ export function TextField({
           accessibilityHint={shownError ?? hint}
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.primary}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           keyboardAppearance={themeName}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={clsx(

@@ -35,6 +35,9 @@ export type TextColor = keyof typeof COLOR_CLASSES;
 const MUTED_VARIANTS: TextVariant[] = ['secondary', 'caption', 'label'];
 const SERIF_VARIANTS: TextVariant[] = ['display', 'title', 'heading'];
 
+/** The layouts hold up to this scale; iOS's accessibility sizes exceed 3. */
+export const MAX_FONT_SCALE = 2;
+
 /** Serif text is already large; a higher scale would break single words on a 320-point screen. */
 const MAX_SERIF_FONT_SCALE = 1.4;
 
@@ -56,7 +59,9 @@ export function Text({ variant = 'body', color, className, ...textProps }: TextP
 
   return (
     <NativeText
-      maxFontSizeMultiplier={SERIF_VARIANTS.includes(variant) ? MAX_SERIF_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={
+        SERIF_VARIANTS.includes(variant) ? MAX_SERIF_FONT_SCALE : MAX_FONT_SCALE
+      }
       // `text-left` keeps an Urdu name aligned with the English text around it.
       className={clsx(
         'text-left',
