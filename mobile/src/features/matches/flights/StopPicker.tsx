@@ -7,6 +7,7 @@ import type { StopFlight } from '@/lib/api/generated';
 import { formatDate, joinDetails } from '@/lib/formatting';
 
 const TILE_WIDTH = 166;
+const MAX_TILE_WIDTH_RATIO = 0.7;
 const TILE_GAP = 8;
 
 function describeFlight({ myFlight }: StopFlight): string {
@@ -24,7 +25,8 @@ interface StopPickerProps {
 /** The tour's stops, each with the state of the user's flight there. */
 export function StopPicker({ stops, selectedStop, onSelect }: StopPickerProps) {
   const scrollView = useRef<ScrollView>(null);
-  const tileWidth = TILE_WIDTH * useWindowDimensions().fontScale;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const tileWidth = Math.min(TILE_WIDTH * fontScale, windowWidth * MAX_TILE_WIDTH_RATIO);
   const selectedIndex = stops.indexOf(selectedStop);
 
   // Half of the previous tile stays visible.
