@@ -19,7 +19,7 @@ from apps.registrations.models import (
     TransportMode,
 )
 from apps.rooms.models import RoomOccupant
-from apps.tours.models import Stop, Tour, TourStatus
+from apps.tours.models import Stop, Tour, TourState
 
 
 class InvoiceLineKind(models.TextChoices):
@@ -81,7 +81,7 @@ def calculate_invoice(
     payments: Sequence[Payment],
 ) -> Invoice:
     """Price a registration at the current fees. A cancellation leaves no lines, only the payments."""
-    is_cancelled = registration.status == RegistrationStatus.CANCELLED or tour.status == TourStatus.CANCELLED
+    is_cancelled = registration.status == RegistrationStatus.CANCELLED or tour.state == TourState.CANCELLED
     lines = []
     if is_cancelled:
         carpool = None

@@ -25,7 +25,7 @@ from apps.organiser.services.tour_content import (
 )
 from apps.organiser.services.tour_validation import validate_tour_content
 from apps.registrations.models import RegistrationStatus
-from apps.registrations.selectors import select_active_registrations, select_waitlist
+from apps.registrations.selectors import load_tour_stop_choices, select_active_registrations, select_waitlist
 from apps.registrations.services import add_default_stop_choices, lock_drafts
 from apps.registrations.waitlist import promote_waitlist
 from apps.tours.models import Tour, TourStatus
@@ -156,7 +156,9 @@ def compute_totals(*, tour: Tour) -> dict[UUID, int]:
     registrations = list(
         select_active_registrations().filter(tour=tour).exclude(status=RegistrationStatus.DRAFT)
     )
-    invoices = build_invoices(tour=tour, registrations=registrations)
+    invoices = build_invoices(
+        tour=tour, registrations=registrations, choices_by_registration_id=load_tour_stop_choices(tour=tour)
+    )
     return {registration.user_id: invoices[registration.id].total_amount for registration in registrations}
 
 
