@@ -195,7 +195,6 @@ test('a golfer whom the organiser added gets Profile setup and the notes', async
   await page.getByRole('radio', { name: 'No', exact: true }).click();
   await pressButton(page, 'Continue');
 
-  await pressButton(page, /Phoned-in Tour/);
   await expect(page.getByRole('heading', { name: 'Important notes' })).toBeVisible();
   await page.getByRole('checkbox', { name: 'I have read the important notes' }).click();
   await pressButton(page, 'Continue');

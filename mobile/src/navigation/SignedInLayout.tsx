@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { useDeferredInvite } from '@/features/groups/invite/useDeferredInvite';
+import { useFirstSignInNotes } from '@/features/tours/notes/useFirstSignInNotes';
 import { useLiveUpdates } from '@/lib/live/useLiveUpdates';
 import { usePush } from '@/lib/push/usePush';
 import { selectUser } from '@/lib/session/sessionSlice';
@@ -19,6 +20,7 @@ function SignedInStack() {
   usePush();
   useSync();
   useDeferredInvite();
+  useFirstSignInNotes();
 
   return <Stack screenOptions={useStackOptions()} />;
 }

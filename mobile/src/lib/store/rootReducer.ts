@@ -8,6 +8,7 @@ import {
   announcementDraftsSlice,
   storedAnnouncementDraftsSchema,
 } from '@/features/organiser/announcements/announcementDraftsSlice';
+import { firstSignInSlice, storedFirstSignInSchema } from '@/features/tours/notes/firstSignInSlice';
 import { pushSlice, storedPushSchema } from '@/lib/push/pushSlice';
 import { sessionSlice, storedSessionSchema } from '@/lib/session/sessionSlice';
 import { queueSlice } from '@/lib/sync/queueSlice';
@@ -29,6 +30,10 @@ export function createRootReducer() {
     deferredInvite: persistSlice(
       { key: 'deferredInvite', version: 1, schema: storedDeferredInviteSchema },
       deferredInviteSlice.reducer,
+    ),
+    firstSignIn: persistSlice(
+      { key: 'firstSignIn', version: 1, schema: storedFirstSignInSchema },
+      firstSignInSlice.reducer,
     ),
     freshness: freshnessSlice.reducer,
     preferences: persistSlice(
