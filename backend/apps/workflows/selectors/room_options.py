@@ -79,7 +79,7 @@ def list_room_options(
             kind=OptionKind.ROOM_MATE,
             golfer=GolferProfile(row.user_id, row.user__name, row.user__club_name, row.user__handicap),
             reason=join_reasons(
-                "In your group" if (row.tour_id, row.user_id) in group_mates else None,
+                "Same group" if (row.tour_id, row.user_id) in group_mates else None,
                 "Same club" if is_own_club(row.user__club_name) else None,
                 describe_departure(city=row.departure_city, own_city=own[row.tour_id].departure_city),
             ),

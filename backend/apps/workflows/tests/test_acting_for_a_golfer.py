@@ -2,7 +2,7 @@ import pytest
 
 from apps.accounts.models import User
 from apps.tours.tests.factories import expire_deadline
-from apps.workflows.tests.golfer import Golfer, get_refusal
+from apps.workflows.tests.golfer import Golfer, create_group, get_refusal
 
 NEW_GOLFER = {"phone": "0300 1234567", "name": "Tariq Butt", "gender": "male"}
 
@@ -105,6 +105,14 @@ def test_an_organiser_pairs_two_room_mates_and_both_are_notified(call_console, b
 
     assert [golfer.get_line("room")["amount"] for golfer in (bilal, omar)] == [10_000, 10_000]
     assert [len(golfer.list_notification_texts()) for golfer in (bilal, omar)] == [1, 1]
+
+
+def test_a_room_mate_option_names_the_golfers_shared_group(call_console, bilal, omar):
+    create_group(bilal, omar)
+
+    [option] = call_console("get", f"golfers/{bilal.id}/room-mates").json()["results"]
+
+    assert option["reason"].startswith("Same group")
 
 
 def test_an_organiser_cannot_pair_a_mixed_pair(call_console, ayesha, bilal):
