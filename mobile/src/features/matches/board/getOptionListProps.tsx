@@ -3,15 +3,10 @@ import type { InfiniteData } from '@reduxjs/toolkit/query';
 import type { ListScreenProps } from '@/components';
 import type { MatchOption } from '@/lib/api/generated';
 import { getPagingProps, type PagedQuery } from '@/lib/query/getPagingProps';
+import { listDistinctResults } from '@/lib/query/listDistinctResults';
 
 import { isGolferOption, OptionItem } from '../requests/OptionItem';
 import type { Board } from './boardPages';
-
-/** An option can repeat when the ranking changes between the requests for two pages. */
-function listDistinctOptions(pages: readonly Board[]): MatchOption[] {
-  const options = pages.flatMap((page) => page.results);
-  return [...new Map(options.map((option) => [option.id, option])).values()];
-}
 
 /** Returns the props that make a `ListScreen` show and page the options in `data`. */
 export function getOptionListProps(
@@ -19,7 +14,7 @@ export function getOptionListProps(
   data: InfiniteData<Board, number> | undefined,
   query: PagedQuery,
 ): ListScreenProps<MatchOption> {
-  const items = listDistinctOptions(data?.pages ?? []);
+  const items = listDistinctResults(data?.pages ?? []);
 
   return {
     items,

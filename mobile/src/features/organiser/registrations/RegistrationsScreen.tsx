@@ -12,6 +12,7 @@ import {
 } from '@/components';
 import type { RegistrationCounts } from '@/lib/api/generated';
 import { getPagingProps } from '@/lib/query/getPagingProps';
+import { listDistinctResults } from '@/lib/query/listDistinctResults';
 import { QueryListScreen } from '@/lib/query/QueryListScreen';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
@@ -68,7 +69,7 @@ export function RegistrationsScreen() {
         </>
       }
       emptyState={<NoRegistrations filter={filter} search={search} onShowEveryone={showEveryone} />}
-      getItems={({ pages }) => pages.flatMap((page) => page.results)}
+      getItems={({ pages }) => listDistinctResults(pages)}
       getItemKey={(row) => row.id}
       renderItem={(row) => <RegistrationListRow tourId={tourId} row={row} />}
       {...getPagingProps(query)}

@@ -10,6 +10,7 @@ import {
 } from '@/components';
 import type { OrganiserTourCard } from '@/lib/api/generated';
 import { getPagingProps } from '@/lib/query/getPagingProps';
+import { listDistinctResults } from '@/lib/query/listDistinctResults';
 import { QueryListScreen } from '@/lib/query/QueryListScreen';
 
 import { OrganisedTourCard } from './OrganisedTourCard';
@@ -40,7 +41,7 @@ function isPastTour({ status }: OrganiserTourCard): boolean {
 
 export function OrganiseScreen() {
   const query = useListOrganiserTourPagesInfiniteQuery();
-  const tours = query.data?.pages.flatMap((page) => page.results) ?? [];
+  const tours = listDistinctResults(query.data?.pages ?? []);
   const firstPastTour = tours.find(isPastTour);
   const newTourButton = <Button compact icon="add" label="New tour" onPress={openNewTour} />;
 
