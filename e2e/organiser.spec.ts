@@ -65,6 +65,43 @@ test('a fee change shows whom it affects, and tells them both totals', async ({ 
   expect(results[0]?.text).toContain('was PKR 34,000 and is now PKR 36,000');
 });
 
+test('an edit is combined with one that another organiser saved first', async ({ page }) => {
+  const otherOrganiser = await createOrganiser();
+  const { id: tourId, version } = await createTour({ title: 'Two Organisers Tour' });
+  await openApp(page, await createOrganiser(), `/organiser/tours/${tourId}/edit`);
+  await page.getByLabel('Description').fill('Now with a gala dinner.');
+  await callApi(otherOrganiser, 'updateTour', { tourId, body: { version, capacity: 40 } });
+
+  await pressButton(page, 'Save changes');
+  await pressButton(page, 'Combine with my changes');
+  await pressButton(page, 'Save changes');
+  await expect(page.getByText('Tour saved')).toBeVisible();
+
+  expect(await callApi(otherOrganiser, 'getOrganiserTour', { tourId })).toMatchObject({
+    description: 'Now with a gala dinner.',
+    capacity: 40,
+  });
+});
+
+test('a closed tour is duplicated as a draft on new dates', async ({ page }) => {
+  const organiser = await createOrganiser();
+  const tour = await createTour({ title: 'Yearly Tour' }, organiser);
+  await openApp(page, organiser, `/organiser/tours/${tour.id}`);
+  await pressButton(page, 'Close registration');
+  await pressButton(page, 'Close now');
+
+  await pressButton(page, 'Duplicate to new dates');
+  await pickDate(page, 'New first day', getDateFromToday(90));
+  await pressButton(page, 'Create the copy');
+  await expect(page.getByText('Before you publish')).toBeVisible();
+
+  const copyId = page.url().split('/').at(-1)!;
+  expect(await callApi(organiser, 'getOrganiserTour', { tourId: copyId })).toMatchObject({
+    status: 'draft',
+    stops: [{ date: getDateFromToday(90) }, { date: getDateFromToday(91) }],
+  });
+});
+
 test('the shared CSV file holds the golfer’s name and total', async ({ page }) => {
   const tour = await createTour({ title: 'Export Tour' });
   await submitRegistration(await createGolfer({ name: 'محمد علی' }), tour);

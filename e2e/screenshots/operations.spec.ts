@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
 import type { PaymentInputRequest } from '../../mobile/src/lib/api/generated';
 import {
   callApi,
   createGolfer,
   createOrganiser,
   createTour,
+  expireDeadline,
   startRegistration,
   submitRegistration,
 } from '../support/api';
 import { expect, openApp, test } from '../support/app';
 import { registerSampleGolfers } from '../support/sampleGolfers';
 import {
+  captureOnceShown,
   captureQueryStates,
   captureScreen,
   failRequests,
@@ -72,11 +72,6 @@ async function arrangeBusyTour() {
   return { organiser, tourId, path, detailPath: `${path}/registrations/${registration.id}` };
 }
 
-async function captureOnceShown(page: Page, text: string | RegExp, name: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test('the dashboard and supplier lists', async ({ page }) => {
   const { organiser, path } = await arrangeBusyTour();
   await openApp(page, organiser, path);
@@ -98,11 +93,12 @@ test('a tour without golfers', async ({ page }) => {
   await openApp(page, organiser, path);
   await captureOnceShown(page, 'Nothing to chase', 'dashboard-empty');
   for (const [menuTitle, emptyTitle, name] of [
+    ['Registrations', 'No registrations yet', 'registrations-empty'],
     ['Supplier lists', 'Nothing to order yet', 'suppliers-empty'],
     ['Payments', 'No payments yet', 'ledger-empty'],
-    ['Announcements', 'Nothing announced yet', 'announcements-empty'],
+    ['Announce', 'Nothing announced yet', 'announcements-empty'],
   ] as const) {
-    await pressButton(page, new RegExp(menuTitle));
+    await pressButton(page, menuTitle);
     await captureOnceShown(page, emptyTitle, name);
     await pressButton(page, 'Back');
   }
@@ -194,7 +190,7 @@ test('arranging for a golfer', async ({ page }) => {
   await pressButton(page, 'Change choices');
   await page.getByRole('radio', { name: /^Own car/ }).click();
   await captureScreen(page, 'golfer-wizard-travel');
-  await pressButton(page, 'Save');
+  await pressButton(page, 'Next');
   await captureOnceShown(page, 'Confirm this change', 'golfer-wizard-conflict');
   await pressButton(page, 'Make the change');
   await captureOnceShown(page, 'How will Ayesha play?', 'golfer-wizard-play');
@@ -218,6 +214,10 @@ test('adding and promoting a golfer', async ({ page }) => {
 
   const { id } = await submitRegistration(await createGolfer({ name: LONG_NAME }), tour);
   await openApp(page, organiser, `${path}/registrations/${id}`);
+  await captureOnceShown(page, 'Add more places', 'golfer-waitlisted');
+  await expireDeadline(tour);
+  await callApi(organiser, 'cancelGolferRegistration', { tourId: tour.id, userId: first.userId });
+  await page.reload();
   await pressButton(page, 'Give a place');
   await captureScreen(page, 'golfer-promote');
 });

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   callApi,
   createGolfer,
@@ -10,14 +8,15 @@ import {
   submitRegistration,
 } from '../support/api';
 import { expect, openApp, test } from '../support/app';
-import { captureQueryStates, captureScreen, failRequests } from '../support/screenshots';
+import {
+  captureOnceShown,
+  captureQueryStates,
+  captureScreen,
+  failRequests,
+} from '../support/screenshots';
 import { pickDate, pressButton, startStop } from '../support/tourEditor';
 import { getDateFromToday } from '../support/tourInput';
-
-async function captureAfter(page: Page, text: string | RegExp, name: string, scrollToEnd = false) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name, { scrollToEnd });
-}
+import { createLongTour } from './tourScenarios';
 
 /** A full tour with two room-mates, a long name, an Urdu name, a waitlist and a draft. */
 async function createBusyTour() {
@@ -60,7 +59,7 @@ test('a new tour', async ({ page }) => {
     route.fulfill({ json: { results: [], nextPage: null } }),
   );
   await openApp(page, await createOrganiser(), '/organise');
-  await captureAfter(page, 'No tours yet', 'organise-empty');
+  await captureOnceShown(page, 'No tours yet', 'organise-empty');
   await pressButton(page, 'New tour');
   await page.getByLabel('Tour name').fill('Pines & Peaks');
   await captureScreen(page, 'editor-details');
@@ -70,7 +69,7 @@ test('a new tour', async ({ page }) => {
   await captureScreen(page, 'editor-dates');
 
   await pressButton(page, 'Next');
-  await captureAfter(page, 'No stops yet', 'editor-stops-empty');
+  await captureOnceShown(page, 'No stops yet', 'editor-stops-empty');
   await pressButton(page, 'Add a stop');
   await captureScreen(page, 'editor-courses');
   await pressButton(page, /^Islamabad Golf Club/);
@@ -96,18 +95,18 @@ test('a new tour', async ({ page }) => {
   await page.getByLabel('Single rate').fill('18,000');
   await page.getByLabel('Shared rate, each').fill('20,000');
   await pressButton(page, 'Save draft');
-  await captureAfter(page, 'cannot be above the single rate', 'editor-fees-invalid');
+  await captureOnceShown(page, 'cannot be above the single rate', 'editor-fees-invalid');
 
   await page.getByLabel('Shared rate, each').fill('10,000');
   await pressButton(page, 'Save draft');
   await expect(page.getByText('Tour saved')).toBeVisible();
   await expect(page.getByText('Tour saved')).toBeHidden({ timeout: 10_000 });
-  await captureAfter(page, 'Before you publish', 'hub-draft');
+  await captureOnceShown(page, 'Before you publish', 'hub-draft');
   await pressButton(page, 'Publish');
   await captureScreen(page, 'hub-publish');
   await pressButton(page, 'Not now');
   await pressButton(page, 'Preview as a golfer');
-  await captureAfter(page, 'once you publish', 'preview');
+  await captureOnceShown(page, 'once you publish', 'preview');
 });
 
 test('editing a tour that has golfers', async ({ page }) => {
@@ -120,29 +119,74 @@ test('editing a tour that has golfers', async ({ page }) => {
   await captureScreen(page, 'editor-remove-stop');
   await pressButton(page, 'Remove stop');
   await pressButton(page, 'Save changes');
-  await captureAfter(page, /^This affects/, 'editor-impact');
+  await captureOnceShown(page, /^This affects/, 'editor-impact');
 
   await callApi(organiser, 'updateTour', {
     tourId: tour.id,
     body: { version: tour.version, capacity: 5, stops: tour.stops.slice(1) },
   });
   await pressButton(page, 'Save and notify');
-  await captureAfter(page, 'Someone else saved first', 'editor-conflict');
+  await captureOnceShown(page, 'Someone else saved first', 'editor-conflict');
   await pressButton(page, 'Combine with my changes');
 
   await failRequests(page);
   await pressButton(page, 'Save changes');
-  await captureAfter(page, 'Karwan has a problem', 'editor-save-failed');
+  await captureOnceShown(page, 'Karwan has a problem', 'editor-save-failed');
   await page.context().setOffline(true);
-  await captureAfter(page, 'save when you reconnect', 'editor-offline');
+  await captureOnceShown(page, 'save when you reconnect', 'editor-offline');
   await pressButton(page, 'Back');
-  await captureAfter(page, 'Discard your changes?', 'editor-discard');
+  await captureOnceShown(page, 'Discard your changes?', 'editor-discard');
+});
+
+test('twelve stops, long names and seven-digit totals', async ({ page }) => {
+  const [organiser, tour] = [await createOrganiser(), await createLongTour()];
+  const golfer = await createGolfer({ name: 'Sahibzada Muhammad Ibrahim Khan Tareen' });
+  await submitRegistration(golfer, tour);
+  await openApp(page, organiser, `/organiser/tours/${tour.id}`);
+  await captureOnceShown(page, 'Needs attention', 'long-hub');
+
+  await pressButton(page, 'Edit tour');
+  await page.getByRole('tab', { name: 'Stops' }).click();
+  await captureScreen(page, 'long-editor-stops');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Supplier lists');
+  await captureOnceShown(page, 'Share on WhatsApp', 'long-suppliers');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Tee sheets');
+  await captureOnceShown(page, 'Draw flights', 'long-tee-sheets');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Registrations');
+  await pressButton(page, /Sahibzada/);
+  await captureOnceShown(page, 'Travel and room', 'long-registration');
+  await captureScreen(page, 'long-registration-end', { scrollToEnd: true });
+});
+
+test('a one-stop tour that is postponed, then cancelled', async ({ page }) => {
+  const organiser = await createOrganiser();
+  const tour = await createTour({ title: 'Captain’s Day', stops: [{}] }, organiser);
+  await submitRegistration(await createGolfer({ name: 'Omar Raza' }), tour);
+  await openApp(page, organiser, `/organiser/tours/${tour.id}`);
+  await page.getByText('Collected').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'hub-one-stop');
+
+  await pressButton(page, 'Edit tour');
+  await page.getByRole('tab', { name: 'Dates' }).click();
+  await pickDate(page, 'First day', getDateFromToday(60));
+  await captureOnceShown(page, '1 stop is outside these days', 'editor-postponed');
+  await pressButton(page, 'Move the stops');
+  await pressButton(page, 'Save changes');
+  await pressButton(page, 'Save and notify');
+
+  await pressButton(page, 'Cancel tour');
+  await pressButton(page, 'Cancel this tour');
+  await page.getByRole('heading', { name: 'Captain’s Day', exact: true }).scrollIntoViewIfNeeded();
+  await captureOnceShown(page, /^Cancelled$/, 'hub-cancelled');
 });
 
 test('the hub', async ({ page }) => {
   const { organiser, tour, hubPath } = await createBusyTour();
   await openApp(page, organiser, hubPath);
-  await captureAfter(page, 'Run the tour', 'hub');
+  await captureOnceShown(page, 'Run the tour', 'hub');
   await captureScreen(page, 'hub-end', { scrollToEnd: true });
   for (const [label, name] of [
     ['Export', 'export'],
@@ -158,20 +202,20 @@ test('the hub', async ({ page }) => {
   await page.reload();
   await pressButton(page, 'Reopen registration');
   await pressButton(page, 'Reopen now');
-  await captureAfter(page, 'Edit the dates', 'hub-reopen-refused');
+  await captureOnceShown(page, 'Edit the dates', 'hub-reopen-refused');
   await captureQueryStates(page, organiser, hubPath, 'hub');
 });
 
 test('registrations', async ({ page }) => {
   const { organiser, registration, hubPath } = await createBusyTour();
   await openApp(page, organiser, `${hubPath}/registrations`);
-  await captureAfter(page, 'Ayesha Khan', 'registrations');
+  await captureOnceShown(page, 'Ayesha Khan', 'registrations');
   await page.getByLabel('Search by name or number').fill('Zara');
-  await captureAfter(page, 'No match', 'registrations-no-match');
+  await captureOnceShown(page, 'No match', 'registrations-no-match');
   await captureQueryStates(page, organiser, `${hubPath}/registrations`, 'registrations');
 
   await openApp(page, organiser, `${hubPath}/registrations/${registration.id}`);
-  await captureAfter(page, 'Travel and room', 'registration');
+  await captureOnceShown(page, 'Travel and room', 'registration');
   await captureScreen(page, 'registration-end', { scrollToEnd: true });
 });
 
@@ -180,7 +224,6 @@ test('the Organise tab', async ({ page }) => {
   const cancelledTour = await createTour({ title: 'Monsoon Cup' }, organiser);
   await callApi(organiser, 'cancelTour', { tourId: cancelledTour.id });
   await openApp(page, organiser, '/organise');
-  await captureAfter(page, 'Margalla Spring Tour', 'organise');
-  await captureScreen(page, 'organise-end', { scrollToEnd: true });
+  await captureOnceShown(page, 'Margalla Spring Tour', 'organise');
   await captureQueryStates(page, organiser, '/organise', 'organise');
 });

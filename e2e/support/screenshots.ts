@@ -47,6 +47,16 @@ export async function captureScreen(
   }
 }
 
+/** Captures the screen as `name` once it shows `text`. */
+export async function captureOnceShown(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
 /** Leaves every API request unanswered until `restoreRequests`. */
 export async function stallRequests(page: Page): Promise<void> {
   await page.route(API_REQUESTS, () => undefined);

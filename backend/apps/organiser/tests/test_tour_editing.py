@@ -1,4 +1,7 @@
+from datetime import timedelta
+
 import pytest
+from django.utils import timezone
 
 from apps.common.tests.concurrency import run_concurrently
 from apps.flights.models import Flight, FlightMember
@@ -212,6 +215,17 @@ def test_a_raised_capacity_promotes_nobody_after_the_deadline(client):
     expire_deadline(tour)
 
     assert patch_tour(client, tour, capacity=2).json()["waitlistedCount"] == 1
+
+
+def test_a_corrected_fee_of_a_completed_tour_notifies_its_golfers(client):
+    last_month = timezone.localtime() - timedelta(days=30)
+    tour = TourFactory(start_date=last_month.date(), registration_closes_at=last_month)
+    registration = RegistrationFactory(tour=tour, transport_mode="organiser")
+
+    patch_tour(client, tour, organiserTransportFee=7_000)
+
+    [text] = list_notification_texts(registration)
+    assert "Your estimated total was" in text
 
 
 def test_a_cancelled_tour_cannot_be_edited(client):

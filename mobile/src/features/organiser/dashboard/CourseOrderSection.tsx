@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Card, FilterChips, Section, Text } from '@/components';
+import { Card, Section, Text } from '@/components';
 import type { CourseOrder } from '@/lib/api/generated';
 import { formatCount, formatDate, joinDetails } from '@/lib/formatting';
 
+import { StopChips } from '../StopChips';
 import { CountMeters } from './CountMeters';
 
 export function CourseOrderSection({ tourId, orders }: { tourId: string; orders: CourseOrder[] }) {
@@ -18,22 +19,16 @@ export function CourseOrderSection({ tourId, orders }: { tourId: string; orders:
 
   return (
     <Section title="Course order" action={{ label: 'Full list', onPress: openSupplierList }}>
-      {orders.length > 1 && (
-        <FilterChips
-          label="Stop"
-          options={orders.map(({ stop }, index) => ({
-            value: index,
-            label: formatDate(stop.date),
-          }))}
-          value={stopIndex}
-          onChange={setStopIndex}
-        />
-      )}
+      <StopChips
+        stopNames={orders.map(({ stop }) => stop.city)}
+        stopIndex={stopIndex}
+        onChange={setStopIndex}
+      />
       <Card>
         <View>
           <Text variant="heading">{order.stop.courseName}</Text>
           <Text variant="secondary">
-            {joinDetails(order.stop.city, formatCount(order.golferCount, 'golfer'))}
+            {joinDetails(formatDate(order.stop.date), formatCount(order.golferCount, 'golfer'))}
           </Text>
         </View>
         <CountMeters counts={order.counts} max={order.golferCount} />

@@ -73,7 +73,7 @@ test('shows the amounts collected and outstanding', async () => {
 test('the course order follows the chosen stop', async () => {
   await openHub();
 
-  await pressControl('Sat 13 Mar', 'radio');
+  await pressControl('2 · Rawalpindi', 'radio');
 
   expect(screen.getByText('Rawalpindi Golf Club')).toBeOnTheScreen();
   expect(screen.getByText('8')).toBeOnTheScreen();

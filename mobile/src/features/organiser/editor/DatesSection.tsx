@@ -3,9 +3,10 @@ import { useController } from 'react-hook-form';
 import { FormTextField, ScreenHeading } from '@/components';
 import { formatIsoDate, formatWithPattern } from '@/lib/formatting';
 
-import { DateTimeField } from './DateTimeField';
+import { DateTimeField } from '../DateTimeField';
 import { FieldGroup, useTourForm } from './fields';
 import { buildDeadline, DEFAULT_DEADLINE_TIME, suggestDeadline, suggestEndDate } from './prefill';
+import { StopDatesNotice } from './StopDatesNotice';
 
 export function DatesSection() {
   const { control } = useTourForm();
@@ -18,9 +19,11 @@ export function DatesSection() {
     : DEFAULT_DEADLINE_TIME;
 
   function changeStartDate(startDate: string): void {
+    const previous = { startDate: start.field.value, endDate: end.field.value };
     start.field.onChange(startDate);
-    if (end.field.value < startDate) end.field.onChange(suggestEndDate(startDate));
-    if (!deadline.field.value) deadline.field.onChange(suggestDeadline(startDate));
+    if (previous.endDate < startDate) end.field.onChange(suggestEndDate(startDate, previous));
+    if (!deadlineDate || deadlineDate > startDate)
+      deadline.field.onChange(suggestDeadline(startDate));
   }
 
   return (
@@ -41,6 +44,7 @@ export function DatesSection() {
         error={end.fieldState.error?.message}
         onChange={end.field.onChange}
       />
+      <StopDatesNotice />
       <FieldGroup title="Registration">
         <DateTimeField
           mode="date"

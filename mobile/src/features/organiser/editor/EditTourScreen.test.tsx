@@ -1,7 +1,12 @@
 import { createApiError } from '@dev/api/errors';
 import { buildOrganiserTour } from '@dev/api/fixtures/organiser';
 import type { Handlers } from '@dev/api/types';
-import { fillField, pressControl, renderAsOrganiser } from '@dev/testing/organiserActions';
+import {
+  fillField,
+  pickDate,
+  pressControl,
+  renderAsOrganiser,
+} from '@dev/testing/organiserActions';
 import { screen } from '@testing-library/react-native';
 
 const NO_IMPACT = {
@@ -85,6 +90,36 @@ test('moving a stop keeps its id and exchanges the days', async () => {
     { id: 'stop-2', date: '2027-03-12' },
     { id: 'stop-1', date: '2027-03-13' },
   ]);
+});
+
+test('a postponed tour keeps its length, and its stops move with one tap', async () => {
+  const app = await openEditor();
+  await pressControl('Dates', 'tab');
+
+  await pickDate('First day', '2027-04-02');
+  await pressControl('Move the stops');
+  await pressControl('Save changes');
+
+  expect(app.getSavedBody()).toMatchObject({
+    endDate: '2027-04-03',
+    stops: [{ date: '2027-04-02' }, { date: '2027-04-03' }],
+  });
+});
+
+test('a first day before the deadline brings the deadline forward', async () => {
+  const app = await openEditor();
+  await pressControl('Dates', 'tab');
+
+  await pickDate('First day', '2027-03-01');
+  await pressControl('Save changes');
+
+  expect(app.getSavedBody()?.registrationClosesAt).toMatch(/^2027-(02-\d\d|03-01)T/);
+});
+
+test('the editor of a completed tour warns that balances can change', async () => {
+  await openEditor({ getOrganiserTour: () => buildOrganiserTour({ status: 'completed' }) });
+
+  expect(screen.getByText(/A corrected fee changes what golfers owe/)).toBeOnTheScreen();
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { Button, CityField, FormSwitchRow, FormTextField, PickerField, Sheet } f
 
 import type { Course } from './courses';
 import { CourseSheet } from './CourseSheet';
-import { DateTimeField } from './DateTimeField';
+import { DateTimeField } from '../DateTimeField';
 import { AmountField, FieldPair, useTourForm } from './fields';
 
 interface StopSheetProps {

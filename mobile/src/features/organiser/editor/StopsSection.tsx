@@ -49,7 +49,7 @@ export function StopsSection() {
 
   return (
     <>
-      <ScreenHeading title="Stops" subtitle="One a round. A new stop copies the last one’s fees." />
+      <ScreenHeading title="Stops" subtitle="Add one for each round. Fees carry over." />
       {fields.length === 0 && (
         <EmptyState
           icon="golf-outline"

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 
-import { playSuccessHaptic, Screen, SegmentedTabs, useToast } from '@/components';
+import { Banner, playSuccessHaptic, Screen, SegmentedTabs, useToast } from '@/components';
 import type { OrganiserTour } from '@/lib/api/generated';
 import { toOptions } from '@/lib/formatting';
 import { DiscardChangesGuard } from '@/lib/forms/DiscardChangesGuard';
@@ -25,6 +25,9 @@ const SECTION_COMPONENTS = {
 };
 
 const OUTCOME_MESSAGES = { saved: 'Tour saved', published: STATUS_ACTIONS.publish.successMessage };
+
+const COMPLETED_TOUR_MESSAGE =
+  'This tour is over. A corrected fee changes what golfers owe. To run the tour again, duplicate it instead.';
 
 interface TourEditorFormProps {
   /** Read once: a later refetch never replaces what is being typed. Undefined for a new tour. */
@@ -61,6 +64,9 @@ export function TourEditorForm({ initialTour, initialSection = 'details' }: Tour
         }
         footer={<EditorFooter editor={editor} />}
       >
+        {initialTour?.status === 'completed' && (
+          <Banner tone="accent" icon="alert-circle-outline" message={COMPLETED_TOUR_MESSAGE} />
+        )}
         <CurrentSection />
       </Screen>
       <EditorPromptSheet editor={editor} />

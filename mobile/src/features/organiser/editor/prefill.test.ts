@@ -1,6 +1,6 @@
 import { buildOrganiserTour } from '@dev/api/fixtures/organiser';
 
-import { buildNextStop, suggestDeadline } from './prefill';
+import { buildNextStop, shiftStopDates, suggestDeadline } from './prefill';
 import { toTourFormValues } from './tourFormValues';
 
 const TOUR = toTourFormValues(buildOrganiserTour({ endDate: '2027-03-15' }));
@@ -44,4 +44,13 @@ test.each([
   ['2027-03-11T19:00:00+05:00', '2027-03-12T23:59:00+05:00'],
 ])('at %s the suggested deadline for 12 March is %s', (now, expectedDeadline) => {
   expect(suggestDeadline('2027-03-12', new Date(now))).toBe(expectedDeadline);
+});
+
+test.each([
+  ['keep the days between them', '2027-02-09', ['2027-02-05', '2027-02-08']],
+  ['end on the last day', '2027-02-06', ['2027-02-05', '2027-02-06']],
+])('shifted stops %s', (_description, endDate, expectedDates) => {
+  const days = { startDate: '2027-02-05', endDate };
+
+  expect(shiftStopDates(['2027-03-12', '2027-03-15'], days)).toEqual(expectedDates);
 });

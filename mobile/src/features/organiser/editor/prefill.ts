@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { addDaysToDate, PAKISTAN_UTC_OFFSET } from '@/lib/formatting';
+import { addDaysToDate, countDaysUntil, PAKISTAN_UTC_OFFSET } from '@/lib/formatting';
 
 import type { Course } from './courses';
 import type { StopFormValues, TourFormValues } from './tourFormSchema';
@@ -14,8 +14,24 @@ export function buildDeadline(isoDate: string, time: string): string {
   return `${isoDate}T${time}:00${PAKISTAN_UTC_OFFSET}`;
 }
 
-export function suggestEndDate(startDate: string): string {
-  return addDaysToDate(startDate, DEFAULT_DAY_COUNT - 1);
+type TourDays = Pick<TourFormValues, 'startDate' | 'endDate'>;
+
+/** Returns the last day that keeps the length of the `previous` days, if they are set. */
+export function suggestEndDate(startDate: string, previous: TourDays): string {
+  const hasLength = previous.startDate && previous.endDate >= previous.startDate;
+  const dayOffset = hasLength
+    ? countDaysUntil(previous.endDate, previous.startDate)
+    : DEFAULT_DAY_COUNT - 1;
+  return addDaysToDate(startDate, dayOffset);
+}
+
+/** Shifts `stopDates` together so that the earliest is `startDate` and none is after `endDate`. */
+export function shiftStopDates(stopDates: string[], { startDate, endDate }: TourDays): string[] {
+  const [earliestDate = startDate] = [...stopDates].sort();
+  const dayOffset = countDaysUntil(startDate, earliestDate);
+  return stopDates
+    .map((date) => addDaysToDate(date, dayOffset))
+    .map((date) => (date > endDate ? endDate : date));
 }
 
 /** Returns the evening a week before `startDate`, or of the eve when that has passed. */

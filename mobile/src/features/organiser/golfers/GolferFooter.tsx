@@ -1,16 +1,32 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { Button } from '@/components';
+import { Button, FooterNote } from '@/components';
 import { isTourActive } from '@/features/tours/tourStatus';
-import type { OrganiserRegistration } from '@/lib/api/generated';
+import { useGetOrganiserTourQuery, type OrganiserRegistration } from '@/lib/api/generated';
+import { useFreshQuery } from '@/lib/query/useFreshQuery';
 
 import { RecordPaymentButton } from '../payments/RecordPaymentButton';
 import { openGolferWizard } from './navigation';
 import { PromoteGolferSheet } from './statusSheets';
 
-function PromoteButton({ registration }: { registration: OrganiserRegistration }) {
+function WaitlistAction({ registration }: { registration: OrganiserRegistration }) {
+  const tourId = registration.tour.id;
+  const { data: tour } = useFreshQuery(useGetOrganiserTourQuery({ tourId }));
   const [isConfirming, setIsConfirming] = useState(false);
 
+  if (tour?.placesLeft === 0 && !isConfirming) {
+    return (
+      <>
+        <Button
+          label="Add more places"
+          variant="outline"
+          onPress={() => router.push(`/organiser/tours/${tourId}/edit?section=dates`)}
+        />
+        <FooterNote text="The tour is full, so there is no place to give yet." />
+      </>
+    );
+  }
   return (
     <>
       <Button label="Give a place" onPress={() => setIsConfirming(true)} />
@@ -29,7 +45,7 @@ export function GolferFooter({ registration }: { registration: OrganiserRegistra
     return <Button label="Finish registration" onPress={() => openGolferWizard(registration)} />;
   }
   if (isTourActive(tour) && status === 'waitlisted') {
-    return <PromoteButton registration={registration} />;
+    return <WaitlistAction registration={registration} />;
   }
   return (
     <RecordPaymentButton

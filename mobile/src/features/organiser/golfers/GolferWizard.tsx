@@ -89,10 +89,8 @@ export function GolferWizard({
 }
 
 function getMainAction(wizard: WizardState): ButtonProps {
-  const { step, isDraft, editor } = wizard;
-  if (step !== STEPS.review) {
-    return { label: editor.hasChanges && !isDraft ? 'Save' : 'Next', onPress: wizard.goToNextStep };
-  }
+  const { step, isDraft } = wizard;
+  if (step !== STEPS.review) return { label: 'Next', onPress: wizard.goToNextStep };
   if (isDraft) return { label: 'Submit', onPress: wizard.submitDraft };
   return { label: 'Done', onPress: wizard.saveAndExit };
 }

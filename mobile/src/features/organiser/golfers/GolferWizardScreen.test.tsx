@@ -37,7 +37,7 @@ async function provokeConflict(): Promise<App> {
       body.confirmedCancellationIds ? buildRegistration() : Promise.reject(error),
   });
   await pressControl(/^Organiser transport/, 'radio');
-  await pressControl('Save');
+  await pressControl('Next');
   return app;
 }
 
@@ -121,7 +121,7 @@ test('a failed save keeps the choice on screen', async () => {
   app.api.setHandlers({ updateGolferRegistration: () => Promise.reject(createTimeoutError()) });
 
   await pressControl(/^Own car/, 'radio');
-  await pressControl('Save');
+  await pressControl('Next');
 
   expect(screen.getByText(/^Karwan is taking too long/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: /^Own car/ })).toBeChecked();

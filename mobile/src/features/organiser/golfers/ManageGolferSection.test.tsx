@@ -2,7 +2,7 @@ import { createApiError } from '@dev/api/errors';
 import { buildUser } from '@dev/api/fixtures/accounts';
 import { buildInvoice } from '@dev/api/fixtures/invoices';
 import { buildMatchOption, buildRoomMateOption } from '@dev/api/fixtures/matches';
-import { buildOrganiserRegistration } from '@dev/api/fixtures/organiser';
+import { buildOrganiserRegistration, buildOrganiserTour } from '@dev/api/fixtures/organiser';
 import { buildRegistration, buildTour } from '@dev/api/fixtures/tours';
 import { fillField, pressControl, renderAsOrganiser } from '@dev/testing/organiserActions';
 import { advanceTime } from '@dev/testing/renderApp';
@@ -121,6 +121,17 @@ test('promotes a waitlisted golfer', async () => {
   await pressControl('Yes, give the place');
 
   expect(app.api.getRequests('promoteGolferRegistration')).toEqual([GOLFER_ARGUMENTS]);
+});
+
+test('on a full tour, a waitlisted golfer’s screen leads to the number of places', async () => {
+  await renderAsOrganiser('/organiser/tours/tour-1/registrations/registration-1', {
+    getOrganiserRegistration: () => buildOrganiserRegistration({ status: 'waitlisted' }),
+    getOrganiserTour: () => buildOrganiserTour({ placesLeft: 0 }),
+  });
+
+  await pressControl('Add more places');
+
+  expect(screen.getByLabelText('Number of places')).toBeOnTheScreen();
 });
 
 test('a refused promotion shows the server’s reason', async () => {

@@ -23,7 +23,7 @@ import { formatMoney, PAYMENT_METHOD_LABELS, toOptions } from '@/lib/formatting'
 import { setFormErrors } from '@/lib/forms/setFormErrors';
 import { useIsOnline } from '@/lib/store/useIsOnline';
 
-import { DateTimeField } from '../editor/DateTimeField';
+import { DateTimeField } from '../DateTimeField';
 import { describeAccount, PAYMENT_KIND_LABELS } from './descriptions';
 import {
   getPaymentFormDefaults,

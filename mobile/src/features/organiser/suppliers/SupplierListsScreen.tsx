@@ -3,7 +3,6 @@ import { useState } from 'react';
 
 import {
   EmptyState,
-  FilterChips,
   ScreenHeading,
   SegmentedTabs,
   Skeleton,
@@ -13,6 +12,7 @@ import {
 import { useGetOrganiserSupplierListsQuery, type SupplierLists } from '@/lib/api/generated';
 import { QueryListScreen } from '@/lib/query/QueryListScreen';
 
+import { StopChips } from '../StopChips';
 import { ShareListFooter } from './ShareListFooter';
 import { flattenSections, SupplierListItem } from './SupplierListItem';
 import { SupplierTotals } from './SupplierTotals';
@@ -56,14 +56,10 @@ export function SupplierListsScreen() {
           {lists && list && (
             <>
               <SegmentedTabs options={TABS} value={tab} onChange={setTab} />
-              {tab === 'courses' && lists.courses.length > 1 && (
-                <FilterChips
-                  label="Course"
-                  options={lists.courses.map(({ title }, index) => ({
-                    value: index,
-                    label: title,
-                  }))}
-                  value={stopIndex}
+              {tab === 'courses' && (
+                <StopChips
+                  stopNames={lists.courses.map(({ title }) => title)}
+                  stopIndex={stopIndex}
                   onChange={setStopIndex}
                 />
               )}

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { EmptyState, IconButton, navigateBack } from '@/components';
+import { EmptyState, IconButton, navigateBack, ScreenHeading } from '@/components';
 import { useGetOrganiserDrawPreviewQuery } from '@/lib/api/generated';
 import { QueryListScreen } from '@/lib/query/QueryListScreen';
 import { useIsOnline } from '@/lib/store/useIsOnline';
@@ -10,7 +10,7 @@ import { DrawFooter } from './DrawFooter';
 import { DrawSummary } from './DrawSummary';
 import { findSheet, getSheetItemKey, listSheetItems } from './sheetItems';
 import { SheetListItem } from './SheetListItem';
-import { SheetSkeleton, StopChips, StopHeading } from './StopHeading';
+import { SheetChips, SheetSkeleton, StopHeading } from './StopHeading';
 
 const SEED_COUNT = 2 ** 31;
 
@@ -31,7 +31,7 @@ export function DrawPreviewScreen() {
   return (
     <QueryListScreen
       query={query}
-      title="Draw preview"
+      title={query.data?.result.tourTitle}
       headerRight={
         preview && (
           <IconButton
@@ -44,13 +44,16 @@ export function DrawPreviewScreen() {
       }
       skeleton={<SheetSkeleton />}
       listHeader={
-        sheet && (
-          <>
-            <DrawSummary preview={preview} />
-            <StopChips sheets={preview.result.sheets} sheet={sheet} onStopChange={setStopId} />
-            <StopHeading sheet={sheet} />
-          </>
-        )
+        <>
+          <ScreenHeading title="Draw preview" />
+          {sheet && (
+            <>
+              <DrawSummary preview={preview} />
+              <SheetChips sheets={preview.result.sheets} sheet={sheet} onStopChange={setStopId} />
+              <StopHeading sheet={sheet} />
+            </>
+          )}
+        </>
       }
       getItems={() => listSheetItems(sheet)}
       getItemKey={getSheetItemKey}

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 
 import {
   Badge,
-  FilterChips,
   Skeleton,
   SkeletonHeading,
   SkeletonRows,
@@ -12,21 +11,21 @@ import {
 import type { TeeSheet } from '@/lib/api/generated';
 import { formatCount, formatDate, joinDetails } from '@/lib/formatting';
 
-interface StopChipsProps {
+import { StopChips } from '../StopChips';
+
+interface SheetChipsProps {
   sheets: readonly TeeSheet[];
   sheet: TeeSheet;
   onStopChange: (stopId: string) => void;
 }
 
-export function StopChips({ sheets, sheet, onStopChange }: StopChipsProps) {
-  if (sheets.length < 2) return null;
-  const options = sheets.map(({ stopId, city }, index) => ({
-    value: stopId,
-    label: joinDetails(String(index + 1), city),
-  }));
-
+export function SheetChips({ sheets, sheet, onStopChange }: SheetChipsProps) {
   return (
-    <FilterChips label="Stop" options={options} value={sheet.stopId} onChange={onStopChange} />
+    <StopChips
+      stopNames={sheets.map(({ city }) => city)}
+      stopIndex={sheets.indexOf(sheet)}
+      onChange={(stopIndex) => onStopChange((sheets[stopIndex] ?? sheet).stopId)}
+    />
   );
 }
 

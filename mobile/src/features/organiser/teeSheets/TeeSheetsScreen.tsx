@@ -7,6 +7,7 @@ import {
   getWhatsAppShareUrl,
   IconButton,
   navigateBack,
+  ScreenHeading,
   useOpenUrl,
 } from '@/components';
 import { useGetOrganiserTeeSheetsQuery, type TourStatus } from '@/lib/api/generated';
@@ -19,7 +20,7 @@ import { SheetHeader } from './SheetHeader';
 import { findSheet, getSheetItemKey, listSheetItems } from './sheetItems';
 import { SheetListItem } from './SheetListItem';
 import { buildShareText } from './sheetText';
-import { SheetSkeleton, StopChips } from './StopHeading';
+import { SheetChips, SheetSkeleton } from './StopHeading';
 import { useSheetEditor } from './useSheetEditor';
 
 const READ_ONLY_MESSAGES: Partial<Record<TourStatus, string>> = {
@@ -59,7 +60,7 @@ export function TeeSheetsScreen() {
   return (
     <QueryListScreen
       query={query}
-      title="Tee sheets"
+      title={overview?.tourTitle}
       headerRight={
         !!sheet?.flights.length && (
           <IconButton icon="logo-whatsapp" label="Share this tee sheet" onPress={shareSheet} />
@@ -67,14 +68,16 @@ export function TeeSheetsScreen() {
       }
       skeleton={<SheetSkeleton />}
       listHeader={
-        overview &&
-        sheet && (
-          <>
-            {!!readOnlyMessage && <Banner icon="lock-closed-outline" message={readOnlyMessage} />}
-            <StopChips sheets={overview.sheets} sheet={sheet} onStopChange={changeStop} />
-            <SheetHeader tourId={tourId} sheet={sheet} isEditable={isEditable} />
-          </>
-        )
+        <>
+          <ScreenHeading title="Tee sheets" />
+          {overview && sheet && (
+            <>
+              {!!readOnlyMessage && <Banner icon="lock-closed-outline" message={readOnlyMessage} />}
+              <SheetChips sheets={overview.sheets} sheet={sheet} onStopChange={changeStop} />
+              <SheetHeader tourId={tourId} sheet={sheet} isEditable={isEditable} />
+            </>
+          )}
+        </>
       }
       getItems={() => items}
       getItemKey={getSheetItemKey}

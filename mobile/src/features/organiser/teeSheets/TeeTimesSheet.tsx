@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
-import { ConfirmSheet, NumberStepper, PickerField, useToast } from '@/components';
+import { ConfirmSheet, NumberStepper, useToast } from '@/components';
 import { toRequestError } from '@/lib/api/errors';
 import { useSetTeeTimesMutation, type TeeSheet } from '@/lib/api/generated';
-import { formatTimeOfDay } from '@/lib/formatting';
-import { useServices } from '@/lib/services/ServicesContext';
 
+import { DateTimeField } from '../DateTimeField';
 import { useStoreSheets } from './useStoreSheets';
 
 const MIN_INTERVAL_MINUTES = 5;
@@ -18,10 +17,8 @@ interface TeeTimesSheetProps {
 }
 
 export function TeeTimesSheet({ tourId, sheet, onClose }: TeeTimesSheetProps) {
-  const { DateTimePicker } = useServices();
   const [firstTeeTime, setFirstTeeTime] = useState(sheet.firstTeeTime.slice(0, 'HH:mm'.length));
   const [intervalMinutes, setIntervalMinutes] = useState(sheet.intervalMinutes);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [setTeeTimes, { error, isLoading }] = useSetTeeTimesMutation();
   const storeSheets = useStoreSheets(tourId);
   const showToast = useToast();
@@ -51,12 +48,11 @@ export function TeeTimesSheet({ tourId, sheet, onClose }: TeeTimesSheetProps) {
       onConfirm={saveTimes}
       onClose={onClose}
     >
-      <PickerField
+      <DateTimeField
+        mode="time"
         label="First tee time"
-        icon="time-outline"
-        placeholder="Choose a time"
-        value={formatTimeOfDay(firstTeeTime)}
-        onPress={() => setIsPickerOpen(true)}
+        value={firstTeeTime}
+        onChange={setFirstTeeTime}
       />
       <NumberStepper
         label="Interval"
@@ -66,18 +62,6 @@ export function TeeTimesSheet({ tourId, sheet, onClose }: TeeTimesSheetProps) {
         max={MAX_INTERVAL_MINUTES}
         onChange={setIntervalMinutes}
       />
-      {isPickerOpen && (
-        <DateTimePicker
-          mode="time"
-          title="First tee time"
-          value={firstTeeTime}
-          onConfirm={(time) => {
-            setFirstTeeTime(time);
-            setIsPickerOpen(false);
-          }}
-          onDismiss={() => setIsPickerOpen(false)}
-        />
-      )}
     </ConfirmSheet>
   );
 }

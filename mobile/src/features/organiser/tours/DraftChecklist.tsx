@@ -56,7 +56,7 @@ export function DraftChecklist({ tour }: { tour: OrganiserTour }) {
             key={name}
             title={SECTION_LABELS[name]}
             subtitle={sections[name].text}
-            icon={sections[name].isReady ? 'checkmark' : 'ellipsis-horizontal'}
+            icon={sections[name].isReady ? 'checkmark' : 'pencil'}
             iconTone={sections[name].isReady ? 'success' : 'neutral'}
             onPress={() => router.push(`/organiser/tours/${tour.id}/edit?section=${name}`)}
           />

@@ -7,7 +7,7 @@ import { toRequestError } from '@/lib/api/errors';
 import { useDuplicateTourMutation } from '@/lib/api/generated';
 import { formatIsoDate } from '@/lib/formatting';
 
-import { DateTimeField } from '../editor/DateTimeField';
+import { DateTimeField } from '../DateTimeField';
 
 export function DuplicateTourSheet({ tourId, onClose }: { tourId: string; onClose: () => void }) {
   const [copyId] = useState(randomUUID);

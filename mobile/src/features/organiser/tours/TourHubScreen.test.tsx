@@ -31,6 +31,21 @@ test.each([
   },
 );
 
+test('counts of one have singular labels', async () => {
+  const counts = { draftCount: 1, waitlistedCount: 0, placesLeft: 1 };
+
+  await openHub('open', { getOrganiserTour: () => buildOrganiserTour(counts) });
+
+  expect(screen.getByText('Draft')).toBeOnTheScreen();
+  expect(screen.getByText('Place left')).toBeOnTheScreen();
+});
+
+test('a completed tour takes no more golfers', async () => {
+  await openHub('completed');
+
+  expect(screen.queryByRole('button', { name: 'Add a golfer' })).toBeNull();
+});
+
 test('cancelling says how many golfers are notified', async () => {
   await openHub('open');
 

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Badge, Button, Card, FooterNote, ScreenHeading, StatRow, Text } from '@/components';
+import { Badge, Button, FooterNote, ScreenHeading, Text } from '@/components';
 import { getTourBadge } from '@/features/tours/tourStatus';
 import { useGetOrganiserTourQuery, type OrganiserTour } from '@/lib/api/generated';
 import { formatDateRange, formatRelativeDay, joinDetails } from '@/lib/formatting';
@@ -16,6 +16,7 @@ import { ExportButton } from '../exports/ExportButton';
 import { DraftChecklist } from './DraftChecklist';
 import type { StatusActionName } from './statusActions';
 import { StatusActionSheet } from './StatusActionSheet';
+import { TourCounts } from './TourCounts';
 import { TourMenu } from './TourMenu';
 import { TourSettingsMenu } from './TourSettingsMenu';
 
@@ -91,25 +92,10 @@ function PublishedTourContent({ tour, dashboardView }: PublishedTourContentProps
   return (
     <>
       <TourCounts tour={tour} />
-      {dashboard ? <AttentionSection tour={tour} dashboard={dashboard} /> : placeholder}
       <TourMenu tour={tour} />
+      {dashboard ? <AttentionSection tour={tour} dashboard={dashboard} /> : placeholder}
       {dashboard && <DashboardFigures tour={tour} dashboard={dashboard} />}
     </>
-  );
-}
-
-function TourCounts({ tour }: { tour: OrganiserTour }) {
-  const stats = [
-    { label: 'Registered', value: tour.submittedCount },
-    { label: 'Drafts', value: tour.draftCount },
-  ];
-  if (tour.waitlistedCount > 0) stats.push({ label: 'Waitlist', value: tour.waitlistedCount });
-  else if (tour.placesLeft !== null) stats.push({ label: 'Places left', value: tour.placesLeft });
-
-  return (
-    <Card>
-      <StatRow stats={stats} />
-    </Card>
   );
 }
 

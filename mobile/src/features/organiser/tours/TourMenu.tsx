@@ -1,59 +1,43 @@
 import { router } from 'expo-router';
+import { useWindowDimensions, View } from 'react-native';
 
-import { ListCard, ListRow, Section } from '@/components';
+import { Icon, Section, Text, Touchable } from '@/components';
 import { isTourActive } from '@/features/tours/tourStatus';
 import type { OrganiserTour } from '@/lib/api/generated';
-import { joinDetails } from '@/lib/formatting';
 
-/** The screens for running a published tour. */
+const MIN_TILE_WIDTH = 100;
+
+const MENU_ITEMS = [
+  { segment: 'registrations', icon: 'people', label: 'Registrations' },
+  { segment: 'add-golfer', icon: 'person-add', label: 'Add a golfer' },
+  { segment: 'tee-sheets', icon: 'golf', label: 'Tee sheets' },
+  { segment: 'payments', icon: 'wallet', label: 'Payments' },
+  { segment: 'suppliers', icon: 'clipboard', label: 'Supplier lists' },
+  { segment: 'announcements', icon: 'megaphone', label: 'Announce' },
+] as const;
+
+/** The screens for running a published tour, as tiles that wrap to the width and the font scale. */
 export function TourMenu({ tour }: { tour: OrganiserTour }) {
+  const tileStyle = { flexBasis: MIN_TILE_WIDTH * useWindowDimensions().fontScale };
   const tourPath = `/organiser/tours/${tour.id}` as const;
+  const items = MENU_ITEMS.filter(({ segment }) => segment !== 'add-golfer' || isTourActive(tour));
+  const editAction = { label: 'Edit tour', onPress: () => router.push(`${tourPath}/edit`) };
 
   return (
-    <Section title="Run the tour">
-      <ListCard>
-        <ListRow
-          icon="people"
-          title="Registrations"
-          subtitle={joinDetails(
-            `${tour.submittedCount} registered`,
-            tour.waitlistedCount > 0 && `${tour.waitlistedCount} waiting`,
-          )}
-          onPress={() => router.push(`${tourPath}/registrations`)}
-        />
-        {isTourActive(tour) && (
-          <ListRow
-            icon="person-add"
-            title="Add a golfer"
-            subtitle="Register someone who phoned in"
-            onPress={() => router.push(`${tourPath}/add-golfer`)}
-          />
-        )}
-        <ListRow
-          icon="golf"
-          title="Flights and tee sheets"
-          subtitle="Draw flights and publish tee times"
-          onPress={() => router.push(`${tourPath}/tee-sheets`)}
-        />
-        <ListRow
-          icon="wallet"
-          title="Payments"
-          subtitle="Every payment and refund"
-          onPress={() => router.push(`${tourPath}/payments`)}
-        />
-        <ListRow
-          icon="clipboard"
-          title="Supplier lists"
-          subtitle="For courses, hotels and transport"
-          onPress={() => router.push(`${tourPath}/suppliers`)}
-        />
-        <ListRow
-          icon="megaphone"
-          title="Announcements"
-          subtitle="Message everyone on the tour"
-          onPress={() => router.push(`${tourPath}/announcements`)}
-        />
-      </ListCard>
+    <Section title="Run the tour" action={tour.status === 'cancelled' ? undefined : editAction}>
+      <View className="flex-row flex-wrap gap-2">
+        {items.map(({ segment, icon, label }) => (
+          <View key={segment} className="grow" style={tileStyle}>
+            <Touchable
+              className="items-center gap-1 rounded-card border border-border bg-card px-1 py-3"
+              onPress={() => router.push(`${tourPath}/${segment}`)}
+            >
+              <Icon name={icon} size={22} color="accent" />
+              <Text variant="secondaryStrong">{label}</Text>
+            </Touchable>
+          </View>
+        ))}
+      </View>
     </Section>
   );
 }

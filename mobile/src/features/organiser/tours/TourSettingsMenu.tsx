@@ -39,14 +39,6 @@ export function TourSettingsMenu({ tour, onSelectAction }: TourSettingsMenuProps
   return (
     <Section title="Tour settings">
       <ListCard>
-        {tour.status !== 'cancelled' && (
-          <ListRow
-            icon="create"
-            title="Edit tour"
-            subtitle="Details, dates, stops and fees"
-            onPress={() => router.push(`/organiser/tours/${tour.id}/edit`)}
-          />
-        )}
         <ListRow
           icon="eye"
           title="Preview as a golfer"
