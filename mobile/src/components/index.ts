@@ -42,6 +42,7 @@ export * from './primitives/useAnnouncement';
 export * from './primitives/useIsLargeText';
 export * from './screen/AmountFooter';
 export * from './screen/CoverScreen';
+export * from './screen/Deferred';
 export * from './screen/ListScreen';
 export * from './screen/Screen';
 export * from './screen/ScreenFrame';

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { CountBadge, Icon, Text, Touchable, type IconName } from '@/components';
@@ -27,10 +28,16 @@ interface TabButtonProps {
   tab: Tab;
   isSelected: boolean;
   badgeCount: number;
-  onPress: () => void;
+  onSelect: (routeName: string) => void;
 }
 
-function TabButton({ tab, isSelected, badgeCount, onPress }: TabButtonProps) {
+// The navigator renders its bar three times for each change of tab.
+const TabButton = memo(function TabButton({
+  tab,
+  isSelected,
+  badgeCount,
+  onSelect,
+}: TabButtonProps) {
   const color = isSelected ? 'accent' : 'textMuted';
 
   return (
@@ -38,7 +45,7 @@ function TabButton({ tab, isSelected, badgeCount, onPress }: TabButtonProps) {
       role="tab"
       aria-label={badgeCount > 0 ? `${tab.label}, ${badgeCount} waiting` : tab.label}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(tab.routeName)}
       containerClassName="flex-1"
       className="items-center gap-0.5 py-2"
     >
@@ -53,7 +60,7 @@ function TabButton({ tab, isSelected, badgeCount, onPress }: TabButtonProps) {
       </Text>
     </Touchable>
   );
-}
+});
 
 interface TabBarProps extends BottomTabBarProps {
   pendingRequestCount: number;
@@ -75,7 +82,7 @@ export function TabBar({ state, navigation, insets, pendingRequestCount }: TabBa
           tab={tab}
           isSelected={tab.routeName === selectedRouteName}
           badgeCount={tab.routeName === 'connect' ? pendingRequestCount : 0}
-          onPress={() => navigation.navigate(tab.routeName)}
+          onSelect={navigation.navigate}
         />
       ))}
     </View>

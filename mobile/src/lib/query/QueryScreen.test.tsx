@@ -21,12 +21,14 @@ const { useGetSampleQuery } = baseApi.injectEndpoints({
   }),
 });
 
+const renderContent = jest.fn(({ name }: { name: string }) => <Text>{name}</Text>);
+
 function SampleScreen() {
   const { id = 'A' } = useLocalSearchParams<{ id?: string }>();
   const query = useGetSampleQuery(id);
   // A second consumer of the same query, which must not cause a second request.
   useFreshQuery(useGetSampleQuery(id));
-  return <QueryScreen query={query}>{({ name }) => <Text>{name}</Text>}</QueryScreen>;
+  return <QueryScreen query={query}>{renderContent}</QueryScreen>;
 }
 
 async function renderSample(respond: () => unknown = () => ({ name: 'Margalla' })) {
@@ -48,6 +50,15 @@ async function navigate(action: () => void) {
   act(action);
   await advanceTime();
 }
+
+test('a screen does not render again when another one opens above it', async () => {
+  await renderSample();
+  renderContent.mockClear();
+
+  await navigate(() => router.push('/other'));
+
+  expect(renderContent).not.toHaveBeenCalled();
+});
 
 describe('states', () => {
   test('shows a skeleton until the first response', async () => {

@@ -1,9 +1,9 @@
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { baseApi } from '@/lib/api/baseApi';
 import { selectRevision } from '@/lib/store/freshnessSlice';
-import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { useAppStore } from '@/lib/store/hooks';
 
 import type { QueryResult } from './types';
 
@@ -20,31 +20,49 @@ interface RequestedState {
  */
 export function useFreshQuery<Query extends QueryResult>(query: Query): Query {
   const { endpointName, isFetching, isUninitialized, originalArgs } = query;
-  const dispatch = useAppDispatch();
-  const isActive = useIsFocused() && !isUninitialized;
-  const revision = useAppSelector((state) => (isActive ? selectRevision(state) : null));
+  const store = useAppStore();
+  const navigation = useNavigation();
   const requested = useRef<RequestedState | null>(null);
+  const isMounted = useRef(false);
 
   useEffect(() => {
-    const previous = requested.current;
-    if (revision === null) {
-      requested.current = null;
-      return;
-    }
-    const hasNewRevision = previous !== null && previous.revision !== revision;
-    // A running request may predate the change, so the refetch waits for it instead of joining it.
-    if (hasNewRevision && isFetching) return;
-
-    const cacheKey = endpointName ? JSON.stringify([endpointName, originalArgs]) : null;
-    const hasNewArguments = Boolean(previous?.cacheKey) && previous?.cacheKey !== cacheKey;
-    requested.current = { revision, cacheKey };
-    if (cacheKey && (previous === null || hasNewRevision || hasNewArguments)) {
-      // Not `query.refetch`: in a child component, this effect runs before the query has subscribed.
-      dispatch(
+    // Not `query.refetch`: in a child component, this effect runs before the query has subscribed.
+    function refetchQuery(): void {
+      store.dispatch(
         baseApi.util.prefetch(endpointName as never, originalArgs as never, { force: true }),
       );
     }
-  }, [dispatch, endpointName, isFetching, originalArgs, revision]);
+
+    function refetchIfOutdated(): void {
+      const previous = requested.current;
+      if (isUninitialized || !navigation.isFocused()) {
+        requested.current = null;
+        return;
+      }
+      const revision = selectRevision(store.getState());
+      const hasNewRevision = previous !== null && previous.revision !== revision;
+      // A running request may predate the change, so the refetch waits for it instead of joining it.
+      if (hasNewRevision && isFetching) return;
+
+      const cacheKey = endpointName ? JSON.stringify([endpointName, originalArgs]) : null;
+      const hasNewArguments = Boolean(previous?.cacheKey) && previous?.cacheKey !== cacheKey;
+      requested.current = { revision, cacheKey };
+      if (!cacheKey || !(previous === null || hasNewRevision || hasNewArguments)) return;
+      // Starting a request renders the screen again, so a new screen draws its cached content first.
+      if (isMounted.current) refetchQuery();
+      else requestAnimationFrame(refetchQuery);
+    }
+
+    // Focus is not held in state, which would render a whole screen again as the user leaves it.
+    const unsubscribeFunctions = [
+      navigation.addListener('focus', refetchIfOutdated),
+      navigation.addListener('blur', refetchIfOutdated),
+      store.subscribe(refetchIfOutdated),
+    ];
+    refetchIfOutdated();
+    isMounted.current = true;
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  }, [endpointName, isFetching, isUninitialized, navigation, originalArgs, store]);
 
   return query;
 }

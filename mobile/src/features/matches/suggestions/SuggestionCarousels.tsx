@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Section, Text } from '@/components';
@@ -15,6 +16,8 @@ const MIN_SIDE_SPACE = 52;
 function SuggestionCarousel({ tourId, tourTitle, options }: TourSuggestions) {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const cardWidth = Math.min(CARD_WIDTH * fontScale, windowWidth - MIN_SIDE_SPACE);
+  // Two cards fill a phone's width, so the others render after the first frame.
+  const renderedCardCount = useDeferredValue(options.length, 2);
   const [firstOption] = options;
   if (!firstOption) return null;
   const tab = MATCH_TYPE_BY_OPTION_KIND[firstOption.kind];
@@ -41,7 +44,7 @@ function SuggestionCarousel({ tourId, tourTitle, options }: TourSuggestions) {
             decelerationRate="fast"
           >
             <View className="flex-row gap-3 px-gutter">
-              {options.map((option) => (
+              {options.slice(0, renderedCardCount).map((option) => (
                 <View key={`${option.kind}-${option.id}`} style={{ width: cardWidth }}>
                   <SuggestionCard tourId={tourId} option={option} />
                 </View>

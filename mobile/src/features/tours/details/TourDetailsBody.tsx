@@ -4,6 +4,7 @@ import {
   Badge,
   Banner,
   Card,
+  Deferred,
   DiamondDivider,
   IconText,
   ItineraryItem,
@@ -83,21 +84,13 @@ function StopList({ stops }: { stops: Stop[] }) {
   );
 }
 
-/** Everything under a tour's cover. It runs no query, so the organiser's preview can show it too. */
-export function TourDetailsBody({ tour, hasSubmitted }: TourDetailsBodyProps) {
+function FeesAndContact({ tour }: { tour: Tour }) {
   return (
     <>
-      <TourOverview tour={tour} hasSubmitted={hasSubmitted} />
-      <DiamondDivider />
       {tour.stops.length > 0 && (
-        <>
-          <Section title="Stops">
-            <StopList stops={tour.stops} />
-          </Section>
-          <Section title="Course fees in PKR">
-            <FeeTable stops={tour.stops} />
-          </Section>
-        </>
+        <Section title="Course fees in PKR">
+          <FeeTable stops={tour.stops} />
+        </Section>
       )}
       <Section title="Caddies and trolleys">
         <Card>
@@ -133,6 +126,24 @@ export function TourDetailsBody({ tour, hasSubmitted }: TourDetailsBodyProps) {
           </ListCard>
         </Section>
       )}
+    </>
+  );
+}
+
+/** Everything under a tour's cover. It runs no query, so the organiser's preview can show it too. */
+export function TourDetailsBody({ tour, hasSubmitted }: TourDetailsBodyProps) {
+  return (
+    <>
+      <TourOverview tour={tour} hasSubmitted={hasSubmitted} />
+      <DiamondDivider />
+      {tour.stops.length > 0 && (
+        <Section title="Stops">
+          <StopList stops={tour.stops} />
+        </Section>
+      )}
+      <Deferred>
+        <FeesAndContact tour={tour} />
+      </Deferred>
     </>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import {
   AmountFooter,
   Button,
+  Deferred,
   ListCard,
   ListRow,
   Section,
@@ -69,13 +70,15 @@ function SummaryContent({ summary }: { summary: Summary }) {
           <ItineraryCard summary={summary} />
         </Section>
       )}
-      <ContactsSection summary={summary} />
-      <TourLinks tourId={tour.id} />
-      {isTourActive(tour) && (
-        <CancelRegistrationButton isDraft={false} tourId={tour.id}>
-          <CancellationDetails summary={summary} />
-        </CancelRegistrationButton>
-      )}
+      <Deferred>
+        <ContactsSection summary={summary} />
+        <TourLinks tourId={tour.id} />
+        {isTourActive(tour) && (
+          <CancelRegistrationButton isDraft={false} tourId={tour.id}>
+            <CancellationDetails summary={summary} />
+          </CancelRegistrationButton>
+        )}
+      </Deferred>
     </>
   );
 }
