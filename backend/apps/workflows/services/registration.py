@@ -93,21 +93,22 @@ def save_registration(
         return registration
 
 
-@transaction.atomic
 def submit_registration(*, tour_id: UUID, user: User, organiser: User | None = None) -> Registration:
-    tour = lock_tour(tour_id=tour_id)
-    registration = get_registration(tour_id=tour_id, user_id=user.id, for_update=True)
-    if registration.status != RegistrationStatus.DRAFT:
-        return registration
-    require_open_registration(tour=tour, by_organiser=organiser is not None)
-    if organiser is None and registration.notes_accepted_at is None:
-        raise ConflictError("notes_not_accepted", "Read and accept the important notes first.")
-    submit_draft(registration=registration)
+    with transaction.atomic():
+        tour = lock_tour(tour_id=tour_id)
+        registration = get_registration(tour_id=tour_id, user_id=user.id, for_update=True)
+        if registration.status != RegistrationStatus.DRAFT:
+            return registration
+        require_open_registration(tour=tour, by_organiser=organiser is not None)
+        if organiser is None and registration.notes_accepted_at is None:
+            raise ConflictError("notes_not_accepted", "Read and accept the important notes first.")
+        submit_draft(registration=registration)
+        if organiser is not None:
+            is_waitlisted = registration.status == RegistrationStatus.WAITLISTED
+            action = "put you on the waitlist for" if is_waitlisted else "registered you for"
+            notify_organiser_action(registration=registration, organiser=organiser, action=action)
+    # Outside the lock, whose duration caps the tour's submissions per minute.
     publish_to_group_mates(tour_id=tour_id, user_ids=[user.id])
-    if organiser is not None:
-        is_waitlisted = registration.status == RegistrationStatus.WAITLISTED
-        action = "put you on the waitlist for" if is_waitlisted else "registered you for"
-        notify_organiser_action(registration=registration, organiser=organiser, action=action)
     return registration
 
 
