@@ -1,12 +1,8 @@
 import { createApiError } from '@dev/api/errors';
 import type { Handlers } from '@dev/api/types';
-import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/pressButton';
+import { renderApp } from '@dev/testing/renderApp';
 import { screen, userEvent } from '@testing-library/react-native';
-
-async function pressButton(name: string) {
-  await userEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 async function openEditor(handlers: Handlers = {}) {
   await renderApp({ path: '/profile', handlers });

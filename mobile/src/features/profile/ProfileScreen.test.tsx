@@ -1,14 +1,10 @@
 import { buildUser } from '@dev/api/fixtures/accounts';
-import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/pressButton';
+import { renderApp } from '@dev/testing/renderApp';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { editQueued } from '@/lib/sync/queueSlice';
-
-async function pressButton(name: string) {
-  await userEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 async function signOut() {
   await pressButton('Sign out');

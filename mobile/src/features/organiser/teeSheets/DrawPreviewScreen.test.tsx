@@ -1,16 +1,13 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { DrawPreview } from '@/lib/api/generated';
 import { createApiError } from '@dev/api/errors';
 import { buildUser } from '@dev/api/fixtures/accounts';
 import { buildDrawPreview, buildTourTeeSheets } from '@dev/api/fixtures/teeSheets';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 
 const SHEETS_PATH = '/organiser/tours/t1/tee-sheets';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openPreview(overrides: Partial<DrawPreview> = {}) {
   const app = await renderApp({

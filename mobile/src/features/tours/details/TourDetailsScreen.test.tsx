@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { TourDetails } from '@/lib/api/generated';
 import { createApiError } from '@dev/api/errors';
@@ -8,6 +8,7 @@ import {
   buildStop,
   buildTour,
 } from '@dev/api/fixtures/tours';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 
 const path = '/tours/tour-1';
@@ -15,10 +16,6 @@ const draft = buildRegistrationState({ status: 'draft' });
 
 function renderTour(overrides: Partial<TourDetails> = {}) {
   return renderApp({ path, handlers: { getTour: () => buildTour(overrides) } });
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('shows the deadline in Pakistan time', async () => {

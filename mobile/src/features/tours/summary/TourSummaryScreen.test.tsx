@@ -4,6 +4,7 @@ import type { Summary } from '@/lib/api/generated';
 import { createApiError, createTimeoutError } from '@dev/api/errors';
 import { buildArrangedSummary } from '@dev/api/fixtures/arrangedSummary';
 import { buildRegistration, buildSummary, buildTour } from '@dev/api/fixtures/tours';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 
 const path = '/tours/tour-1/summary';
@@ -11,10 +12,6 @@ const unarranged = buildRegistration({ transportMode: 'needSeat', roomType: 'sha
 
 function renderSummary(summary: Summary = buildSummary()) {
   return renderApp({ path, handlers: { getSummary: () => summary } });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('with everything arranged', () => {
