@@ -41,7 +41,7 @@ test('group as its leader', async ({ page }) => {
   await pressButton(page, 'Not now');
 
   await pressButton(page, 'Group options');
-  await pressButton(page, 'Reset invite code');
+  await pressButton(page, /Reset invite code/);
   await captureScreen(page, 'group-reset-code');
   await pressButton(page, 'Not now');
 
