@@ -5,7 +5,7 @@ import {
   expireDeadline,
   startRegistration,
 } from '../support/api';
-import { expect, openApp, test } from '../support/app';
+import { openApp, test } from '../support/app';
 import { addGroupMember, createLedGroup } from '../support/groups';
 import { captureQueryStates, captureScreen, captureWhenVisible } from '../support/screenshots';
 import { pressButton } from '../support/tourEditor';
