@@ -9,6 +9,7 @@ import { formatDate, joinDetails } from '@/lib/formatting';
 const TILE_WIDTH = 166;
 const MAX_TILE_WIDTH_RATIO = 0.7;
 const TILE_GAP = 8;
+const GUTTER = 20;
 
 function describeFlight({ myFlight }: StopFlight): string {
   if (!myFlight) return 'No flight yet';
@@ -29,10 +30,11 @@ export function StopPicker({ stops, selectedStop, onSelect }: StopPickerProps) {
   const tileWidth = Math.min(TILE_WIDTH * fontScale, windowWidth * MAX_TILE_WIDTH_RATIO);
   const selectedIndex = stops.indexOf(selectedStop);
 
-  // Half of the previous tile stays visible.
+  // Centres the selected tile.
   useEffect(() => {
-    scrollView.current?.scrollTo({ x: Math.max(0, selectedIndex - 0.5) * (tileWidth + TILE_GAP) });
-  }, [selectedIndex, tileWidth]);
+    const tileLeft = GUTTER + selectedIndex * (tileWidth + TILE_GAP);
+    scrollView.current?.scrollTo({ x: Math.max(0, tileLeft - (windowWidth - tileWidth) / 2) });
+  }, [selectedIndex, tileWidth, windowWidth]);
 
   function selectStop(stopId: string): void {
     playSelectionHaptic();
