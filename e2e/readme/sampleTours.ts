@@ -33,21 +33,25 @@ function listStopChoices(tour: OrganiserTour) {
   }));
 }
 
-/** Registers 60 golfers, of whom 36 have paid. */
+/** Registers 60 golfers, of whom 45 have paid, and starts three drafts. */
 async function fillTour(tour: OrganiserTour, organiser: Session): Promise<void> {
-  const users = await registerSampleGolfers(tour, 60);
-  for (const { id: userId } of users.slice(0, 36)) {
+  await registerSampleGolfers(tour, 60);
+  const { results } = await callApi(organiser, 'listOrganiserRegistrations', { tourId: tour.id });
+  for (const { user, balanceAmount } of results.slice(0, 45)) {
     await callApi(organiser, 'recordPayment', {
       tourId: tour.id,
       body: {
         id: crypto.randomUUID(),
-        userId,
+        userId: user.id,
         date: getDateFromToday(-1),
         kind: 'payment',
         method: 'bank',
-        amount: 35_000,
+        amount: balanceAmount,
       },
     });
+  }
+  for (const name of ['Zara Baig', 'Tariq Niazi', 'Usman Gill']) {
+    await startRegistration(await createGolfer({ name }), tour);
   }
 }
 
