@@ -10,13 +10,14 @@ import {
   submitRegistration,
 } from './support/api';
 import { expect, openApp, restartApp, test } from './support/app';
+import { openTourFromHome } from './support/home';
 import { readSignInCode } from './support/signInCodes';
 import { expectSaved, expectStep, getStopCard, goToNextStep } from './support/wizard';
 
 const MAX_TAP_COUNT = 12;
 
 async function openWizardFromHome(page: Page, tourTitle: string): Promise<void> {
-  await page.getByRole('button', { name: tourTitle }).click();
+  await openTourFromHome(page, tourTitle);
   await page.getByRole('button', { name: 'Register', exact: true }).click();
   await page.getByRole('checkbox', { name: 'I have read' }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
@@ -111,4 +112,25 @@ test('check 4: a stop without lunch shows no lunch text', async ({ page }) => {
 
   await expect(getStopCard(page, 1)).toContainText('Lunch included');
   await expect(getStopCard(page, 2)).not.toContainText(/lunch/i);
+});
+
+test('a golfer accepts the notes and submits a draft that an organiser started', async ({
+  page,
+}) => {
+  const organiser = await createOrganiser();
+  const golfer = await createGolfer();
+  await submitRegistration(golfer, await createTour({ title: 'Earlier Tour' }));
+  const tour = await createTour({ title: 'Phoned In Tour' }, organiser);
+  const { phone, name, gender } = golfer.user;
+  await callApi(organiser, 'addGolfer', { tourId: tour.id, body: { phone, name, gender } });
+  await openApp(page, golfer, `/tours/${tour.id}/register`);
+
+  await page.getByRole('checkbox', { name: 'I have read' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  for (const step of [1, 2, 3, 4]) {
+    await expectStep(page, step);
+    await goToNextStep(page);
+  }
+
+  await submitWizard(page);
 });

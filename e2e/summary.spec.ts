@@ -7,6 +7,7 @@ import {
   submitRegistration,
 } from './support/api';
 import { expect, openApp, restartApp, test } from './support/app';
+import { openTourFromHome } from './support/home';
 import { expectStep } from './support/wizard';
 
 test('check 9: after the deadline the summary has no Edit and the server rejects an edit', async ({
@@ -71,7 +72,7 @@ test('a prompt on the summary opens its tab of Match & Connect', async ({ page }
   const golfer = await createGolfer({ name: 'Ayesha Khan', gender: 'female' });
   await submitRegistration(golfer, tour, { roomType: 'shared' });
   await openApp(page, golfer);
-  await page.getByRole('button', { name: 'Prompt Classic' }).first().click();
+  await openTourFromHome(page, tour.title);
 
   await page.getByRole('button', { name: 'No room-mate yet' }).click();
 
