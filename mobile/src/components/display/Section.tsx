@@ -10,15 +10,16 @@ interface SectionLabelProps {
 }
 
 export function SectionLabel({ title, action }: SectionLabelProps) {
+  // A long action wraps under the title at large font scales.
   return (
-    <View className="flex-row items-center gap-3 pt-2">
-      <Text role="heading" variant="label" className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-4 pt-2">
+      <Text role="heading" variant="label" className="grow basis-28">
         {title}
       </Text>
       {action && (
         <Touchable
           onPress={action.onPress}
-          containerClassName="-my-3.5"
+          containerClassName="-my-3.5 max-w-full"
           className="min-h-touch min-w-touch items-end justify-center"
         >
           <Text variant="secondaryStrong" color="accent">

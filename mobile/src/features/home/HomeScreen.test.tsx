@@ -78,6 +78,18 @@ test('lists the golfer’s own tours before earlier ones', async () => {
   ]);
 });
 
+test('lists an open tour before an earlier closed one', async () => {
+  const closedTour = buildTourCard({ id: 'tour-2', title: 'Lahore Classic', status: 'closed' });
+  await renderHome({ tours: [closedTour, buildTourCard()] });
+
+  const texts = await screen.findAllByText(/^(Lahore Classic|Margalla Spring Tour)$/);
+
+  expect(texts.map((text) => text.props.children)).toEqual([
+    'Margalla Spring Tour',
+    'Lahore Classic',
+  ]);
+});
+
 test('offers the invite code above the first tour', async () => {
   await renderHome({ tours: [buildTourCard()] });
 

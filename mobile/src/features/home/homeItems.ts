@@ -17,7 +17,7 @@ function isOwnTour(tour: TourCard): boolean {
 }
 
 /**
- * Orders Home: invitations, the golfer's own tours, their suggestions, then the other tours.
+ * Orders Home: invitations, the golfer's own tours, their suggestions, open tours, closed tours.
  * Own tours after the first are compact, which keeps the suggestions near the top.
  */
 export function listHomeItems({ tours, invitations, suggestions }: Home): HomeItem[] {
@@ -36,6 +36,9 @@ export function listHomeItems({ tours, invitations, suggestions }: Home): HomeIt
   if (ownTours.length > 0 && otherTours.length > 0) {
     items.push({ key: 'moreLabel', kind: 'moreLabel' });
   }
-  items.push(...otherTours.map((tour) => toTourItem(tour)));
+  items.push(
+    ...otherTours.filter(({ status }) => status === 'open').map((tour) => toTourItem(tour)),
+    ...otherTours.filter(({ status }) => status !== 'open').map((tour) => toTourItem(tour, true)),
+  );
   return items;
 }

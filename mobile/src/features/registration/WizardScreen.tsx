@@ -1,7 +1,8 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { EmptyState, Screen, Skeleton, SkeletonBlock, SkeletonHeading } from '@/components';
+import { Screen, Skeleton, SkeletonBlock, SkeletonHeading } from '@/components';
+import { NotRegisteredState } from '@/features/tours/NotRegisteredState';
 import { useGetSummaryQuery, type Summary } from '@/lib/api/generated';
 import { useQueryView } from '@/lib/query/useQueryView';
 
@@ -18,17 +19,6 @@ const SKELETON = (
     <SkeletonBlock className="h-24" />
   </Skeleton>
 );
-
-function NoRegistrationState({ tourId }: { tourId: string }) {
-  return (
-    <EmptyState
-      icon="document-text-outline"
-      title="You are not registered"
-      message="Open the tour to see its details and register."
-      action={{ label: 'View tour', onPress: () => router.dismissTo(`/tours/${tourId}`) }}
-    />
-  );
-}
 
 interface RegistrationFlowProps {
   summary: Summary;
@@ -51,16 +41,16 @@ function RegistrationFlow(props: RegistrationFlowProps) {
 /** The summary holds the tour, the registration and its arrangements, so one request is enough. */
 export function WizardScreen() {
   const { tourId, step } = useLocalSearchParams<{ tourId: string; step?: string }>();
-  const noRegistrationState = <NoRegistrationState tourId={tourId} />;
+  const notRegisteredState = <NotRegisteredState tourId={tourId} />;
   const view = useQueryView({
     query: useGetSummaryQuery({ tourId }),
     skeleton: SKELETON,
-    renderError: (error) => (error.status === 404 ? noRegistrationState : undefined),
+    renderError: (error) => (error.status === 404 ? notRegisteredState : undefined),
   });
   const summary = view.data;
 
   if (!summary || summary.registration.status === 'cancelled') {
-    return <Screen title="Registration">{summary ? noRegistrationState : view.placeholder}</Screen>;
+    return <Screen title="Registration">{summary ? notRegisteredState : view.placeholder}</Screen>;
   }
   return (
     <RegistrationFlow

@@ -4,16 +4,20 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components';
 import type { RequestError } from '@/lib/api/errors';
 
-/** The `renderError` of a screen that needs a registration. */
-export function renderNotRegistered(error: RequestError, tourId: string): ReactNode {
-  if (error.code !== 'registration_not_found') return undefined;
-
+export function NotRegisteredState({ tourId }: { tourId: string }) {
   return (
     <EmptyState
       icon="golf-outline"
       title="You are not registered"
-      message="Register for this tour to see your summary and invoice."
-      action={{ label: 'View tour', onPress: () => router.replace(`/tours/${tourId}`) }}
+      message="Open the tour to see its details and register."
+      action={{ label: 'View tour', onPress: () => router.dismissTo(`/tours/${tourId}`) }}
     />
   );
+}
+
+/** The `renderError` of a screen that needs a registration. */
+export function renderNotRegistered(error: RequestError, tourId: string): ReactNode {
+  return error.code === 'registration_not_found' ? (
+    <NotRegisteredState tourId={tourId} />
+  ) : undefined;
 }

@@ -5,7 +5,6 @@ import {
   Badge,
   Button,
   Card,
-  Icon,
   IconText,
   StepProgress,
   Text,
@@ -100,16 +99,15 @@ function CompactContent({ tour }: { tour: TourCard }) {
       <View className="overflow-hidden rounded-control" style={{ width: THUMBNAIL_SIZE }}>
         <TourCover seed={tour.id} height={THUMBNAIL_SIZE} />
       </View>
-      <View className="flex-1 gap-0.5">
+      <View className="flex-1 gap-1">
         <Text variant="strong" numberOfLines={2}>
           {tour.title}
         </Text>
-        <Text variant="secondary" numberOfLines={1}>
+        <Text variant="secondary" numberOfLines={2}>
           {joinDetails(formatDates(tour), tour.cities.join(', '))}
         </Text>
         <Badge {...getCoverBadge(tour)} />
       </View>
-      <Icon name="chevron-forward" size={18} color="textMuted" />
     </View>
   );
 }

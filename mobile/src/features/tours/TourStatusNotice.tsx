@@ -2,6 +2,8 @@ import { Banner, ContactButtons, ListCard, ListRow } from '@/components';
 import type { Tour } from '@/lib/api/generated';
 import { formatPhone } from '@/lib/formatting';
 
+export const CLOSED_TO_EDITS_MESSAGE = 'Ask the organiser to change your choices.';
+
 export function OrganiserContactRow({ phone }: { phone: string }) {
   return (
     <ListRow

@@ -14,7 +14,7 @@ import {
   Text,
   ValueRow,
 } from '@/components';
-import type { Stop, Tour } from '@/lib/api/generated';
+import type { RegistrationState, Stop, Tour } from '@/lib/api/generated';
 import {
   formatDateRange,
   formatDateTime,
@@ -24,26 +24,35 @@ import {
 } from '@/lib/formatting';
 
 import { StopFacts } from '../StopFacts';
-import { getPlacesBadge, getTourBadge } from '../tourStatus';
-import { hasStatusNotice, OrganiserContactRow, TourStatusNotice } from '../TourStatusNotice';
+import { getPlacesBadge, getRegistrationBadge, getTourBadge, isTourActive } from '../tourStatus';
+import {
+  CLOSED_TO_EDITS_MESSAGE,
+  hasStatusNotice,
+  OrganiserContactRow,
+  TourStatusNotice,
+} from '../TourStatusNotice';
 import { FeeTable } from './FeeTable';
 
 interface TourDetailsBodyProps {
   /** Without `placesLeft`, as in the organiser's preview, the whole capacity counts as free. */
   tour: Tour & { placesLeft?: number | null };
-  /** Hides the waitlist explanation from a golfer who has already submitted. */
-  hasSubmitted?: boolean;
+  /** The golfer's submitted registration, whose status replaces the invitation to register. */
+  registration?: RegistrationState | null;
 }
 
-function TourOverview({ tour, hasSubmitted = false }: TourDetailsBodyProps) {
-  const takesRegistrations = tour.status === 'open' || tour.status === 'draft';
+function TourOverview({ tour, registration }: TourDetailsBodyProps) {
+  const takesRegistrations = !registration && (tour.status === 'open' || tour.status === 'draft');
+  const badge =
+    registration && isTourActive(tour)
+      ? getRegistrationBadge(registration.status)
+      : getTourBadge(tour.status);
   const placesLeft = takesRegistrations ? (tour.placesLeft ?? tour.capacity) : null;
 
   return (
     <>
       {!hasStatusNotice(tour) && (
         <View className="flex-row flex-wrap gap-2">
-          <Badge {...getTourBadge(tour.status)} />
+          <Badge {...badge} />
           {placesLeft !== null && <Badge {...getPlacesBadge(placesLeft)} />}
         </View>
       )}
@@ -54,8 +63,11 @@ function TourOverview({ tour, hasSubmitted = false }: TourDetailsBodyProps) {
           takesRegistrations && `register by ${formatDateTime(tour.registrationClosesAt)}`,
         )}
       />
-      <TourStatusNotice tour={tour} />
-      {placesLeft === 0 && !hasSubmitted && (
+      <TourStatusNotice
+        tour={tour}
+        closedMessage={registration ? CLOSED_TO_EDITS_MESSAGE : undefined}
+      />
+      {placesLeft === 0 && (
         <Banner
           icon="hourglass-outline"
           message="Every place is taken. Join the waitlist and we will tell you if one comes free. You pay nothing until then."
@@ -131,10 +143,10 @@ function FeesAndContact({ tour }: { tour: Tour }) {
 }
 
 /** Everything under a tour's cover. It runs no query, so the organiser's preview can show it too. */
-export function TourDetailsBody({ tour, hasSubmitted }: TourDetailsBodyProps) {
+export function TourDetailsBody({ tour, registration }: TourDetailsBodyProps) {
   return (
     <>
-      <TourOverview tour={tour} hasSubmitted={hasSubmitted} />
+      <TourOverview tour={tour} registration={registration} />
       <DiamondDivider />
       {tour.stops.length > 0 && (
         <Section title="Stops">

@@ -92,3 +92,10 @@ test('Back leads to Home after a cold deep link', async () => {
 
   expect(screen).toHavePathname('/');
 });
+
+test('shows a registered golfer their status instead of the deadline to register', async () => {
+  await renderTour({ registration: buildRegistrationState() });
+
+  expect(await screen.findByText('Registered')).toBeOnTheScreen();
+  expect(screen.queryByText(/register by/)).toBeNull();
+});

@@ -54,7 +54,11 @@ export function TourDetailsScreen() {
       footer={tour && renderFooter(tour)}
       onRefresh={view.onRefresh}
     >
-      {tour ? <TourDetailsBody tour={tour} hasSubmitted={hasSubmitted(tour)} /> : view.placeholder}
+      {tour ? (
+        <TourDetailsBody tour={tour} registration={hasSubmitted(tour) ? tour.registration : null} />
+      ) : (
+        view.placeholder
+      )}
       {tour?.registration?.status === 'draft' && isTourActive(tour) && (
         <CancelRegistrationButton isDraft tourId={tourId}>
           <Text>Your choices will be deleted, and you will leave any group you joined.</Text>

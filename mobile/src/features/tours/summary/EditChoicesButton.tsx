@@ -33,7 +33,7 @@ export function EditChoicesButton({ tourId }: { tourId: string }) {
       <Button compact variant="text" label="Edit" onPress={() => setIsSheetVisible(true)} />
       <ActionMenuSheet
         visible={isSheetVisible}
-        title="What would you like to change?"
+        title="Edit your choices"
         actions={actions}
         onClose={() => setIsSheetVisible(false)}
       />

@@ -6,7 +6,7 @@ import type { Summary } from '@/lib/api/generated';
 import { formatDateRange, joinDetails } from '@/lib/formatting';
 
 import { describeStart, getRegistrationBadge, getTourBadge, isTourActive } from '../tourStatus';
-import { TourStatusNotice } from '../TourStatusNotice';
+import { CLOSED_TO_EDITS_MESSAGE, TourStatusNotice } from '../TourStatusNotice';
 
 function WaitlistBanner({ position, isOpen }: { position: number; isOpen: boolean }) {
   const outlook = isOpen
@@ -52,7 +52,7 @@ export function SummaryHeading({ summary: { tour, registration } }: { summary: S
           }}
         />
       )}
-      <TourStatusNotice tour={tour} closedMessage="Ask the organiser to change your choices." />
+      <TourStatusNotice tour={tour} closedMessage={CLOSED_TO_EDITS_MESSAGE} />
     </>
   );
 }
