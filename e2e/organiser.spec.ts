@@ -18,7 +18,7 @@ test('acceptance check 2: a tour published in the editor appears on a golfer’s
   await page.getByRole('tab', { name: 'Organise' }).click();
   await pressButton(page, 'New tour');
 
-  await page.getByLabel('Tour name').fill('Pines & Peaks #2');
+  await page.getByLabel('Tour name').fill('Galiyat Hills Tour');
   await page.getByLabel('Important notes').fill('Soft spikes only.');
   await pressButton(page, 'Next');
 
@@ -44,7 +44,7 @@ test('acceptance check 2: a tour published in the editor appears on a golfer’s
   await expect(page.getByRole('button', { name: 'Close registration' })).toBeVisible();
 
   await openApp(page, await createGolfer());
-  const card = page.getByRole('button', { name: /Pines & Peaks #2/ });
+  const card = page.getByRole('button', { name: /Galiyat Hills Tour/ });
   await expect(card).toContainText('Islamabad, Rawalpindi, Bhurban, Abbottabad');
   await card.click();
   await expect(page.getByText('PKR 30,000')).toBeVisible();
