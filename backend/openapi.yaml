@@ -3730,6 +3730,32 @@ components:
       - golfer
       - isMe
       - phone
+    CourseList:
+      type: object
+      properties:
+        title:
+          type: string
+        subtitle:
+          type: string
+        counts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ItemCount'
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListSection'
+        shareText:
+          type: string
+        city:
+          type: string
+      required:
+      - city
+      - counts
+      - sections
+      - shareText
+      - subtitle
+      - title
     CourseOrder:
       type: object
       properties:
@@ -5944,7 +5970,7 @@ components:
         courses:
           type: array
           items:
-            $ref: '#/components/schemas/SupplierList'
+            $ref: '#/components/schemas/CourseList'
         rooming:
           $ref: '#/components/schemas/SupplierList'
         transport:

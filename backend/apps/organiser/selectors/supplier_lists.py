@@ -56,10 +56,15 @@ class SupplierList:
 
 
 @dataclass(frozen=True)
+class CourseList(SupplierList):
+    city: str
+
+
+@dataclass(frozen=True)
 class SupplierLists:
     tour: Tour
     golfer_count: int
-    courses: list[SupplierList]
+    courses: list[CourseList]
     rooming: SupplierList
     transport: SupplierList
 
@@ -77,7 +82,7 @@ def build_supplier_lists(*, tour: Tour) -> SupplierLists:
     )
 
 
-def build_course_lists(*, tour: Tour) -> list[SupplierList]:
+def build_course_lists(*, tour: Tour) -> list[CourseList]:
     instructions = (
         StopChoice.objects.filter(registration__tour=tour, registration__status=RegistrationStatus.SUBMITTED)
         .exclude(instructions="")
@@ -88,8 +93,9 @@ def build_course_lists(*, tour: Tour) -> list[SupplierList]:
     for stop_id, name, text in instructions:
         rows_by_stop_id[stop_id].append(ListRow(name, text))
     return [
-        SupplierList(
+        CourseList(
             title=order.stop.course_name,
+            city=order.stop.city,
             subtitle=f"{tour.title} · {format_day(order.stop.date)}",
             counts=order.counts,
             sections=build_sections({"Special instructions": rows_by_stop_id[order.stop.id]}),

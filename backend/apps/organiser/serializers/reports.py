@@ -49,9 +49,13 @@ class SupplierListSerializer(serializers.Serializer):
     share_text = serializers.CharField()
 
 
+class CourseListSerializer(SupplierListSerializer):
+    city = serializers.CharField()
+
+
 class SupplierListsSerializer(serializers.Serializer):
     tour = TourHeadingSerializer()
     golfer_count = serializers.IntegerField()
-    courses = SupplierListSerializer(many=True)
+    courses = CourseListSerializer(many=True)
     rooming = SupplierListSerializer()
     transport = SupplierListSerializer()

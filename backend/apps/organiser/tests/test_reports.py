@@ -85,6 +85,10 @@ def test_the_text_for_a_course_has_its_counts_and_instructions(tour):
     assert {"*Course 1*", "18 holes: 3", "- Bilal: =No nuts"} <= set(lines)
 
 
+def test_a_course_list_names_its_city(tour):
+    assert get_report(tour, "supplier-lists")["courses"][0]["city"] == "Islamabad"
+
+
 def test_lunches_are_ordered_only_where_included(tour):
     tour.stops.filter(order=1).update(lunch_included=True)
 

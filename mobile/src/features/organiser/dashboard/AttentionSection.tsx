@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { ListCard, ListRow, Section } from '@/components';
+import { isTourActive } from '@/features/tours/tourStatus';
 import type { Dashboard, OrganiserTour } from '@/lib/api/generated';
 
 import { listAttentionItems, type AttentionItem } from './listAttentionItems';
@@ -36,7 +37,11 @@ export function AttentionSection({ tour, dashboard }: AttentionSectionProps) {
             icon="checkmark-done"
             iconTone="success"
             title="Nothing to chase"
-            subtitle="Drafts, seats, rooms, flights and balances show up here"
+            subtitle={
+              isTourActive(tour)
+                ? 'Drafts, seats, rooms, flights and balances show up here'
+                : 'Every balance is settled'
+            }
           />
         )}
       </ListCard>

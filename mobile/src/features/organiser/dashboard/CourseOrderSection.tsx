@@ -20,7 +20,7 @@ export function CourseOrderSection({ tourId, orders }: { tourId: string; orders:
   return (
     <Section title="Course order" action={{ label: 'Full list', onPress: openSupplierList }}>
       <StopChips
-        stopNames={orders.map(({ stop }) => stop.city)}
+        stops={orders.map(({ stop }) => stop)}
         stopIndex={stopIndex}
         onChange={setStopIndex}
       />

@@ -13,6 +13,7 @@ interface DashboardFiguresProps {
 
 export function DashboardFigures({ tour, dashboard }: DashboardFiguresProps) {
   const hasGolfers = dashboard.counts.submitted > 0;
+  const hasAmounts = dashboard.paidAmount > 0 || dashboard.unpaidAmount > 0;
   const openLedger = () => router.push(`/organiser/tours/${tour.id}/payments`);
 
   return (
@@ -20,7 +21,7 @@ export function DashboardFigures({ tour, dashboard }: DashboardFiguresProps) {
       {hasGolfers && tour.status !== 'cancelled' && (
         <CourseOrderSection tourId={tour.id} orders={dashboard.courseOrders} />
       )}
-      {(hasGolfers || dashboard.paidAmount > 0) && (
+      {hasAmounts && (
         <Section title="Money" action={{ label: 'All entries', onPress: openLedger }}>
           <MoneyCard dashboard={dashboard} />
         </Section>

@@ -63,6 +63,16 @@ test('a completed tour asks only about money', async () => {
   expect(screen.queryByText(/need a seat/)).toBeNull();
 });
 
+test('a cancelled tour on which nobody paid has nothing to settle', async () => {
+  await openHub(
+    { paidAmount: 0 },
+    { getOrganiserTour: () => buildOrganiserTour({ status: 'cancelled' }) },
+  );
+
+  expect(screen.getByText('Every balance is settled')).toBeOnTheScreen();
+  expect(screen.queryByText('Collected')).toBeNull();
+});
+
 test('shows the amounts collected and outstanding', async () => {
   await openHub({ paidAmount: 120_000, unpaidAmount: 45_000 });
 

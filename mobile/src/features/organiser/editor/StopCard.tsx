@@ -13,9 +13,9 @@ interface StopCardProps {
   onOpenMenu: () => void;
 }
 
-function describeFee(typedFee: string, holeCount: number): string | undefined {
+function describeFullRoundFee(typedFee: string): string {
   const fee = amountSchema.safeParse(typedFee);
-  return fee.success ? `${holeCount} holes ${formatMoney(fee.data)}` : undefined;
+  return fee.success ? `${formatMoney(fee.data)} for 18 holes` : 'No fees yet';
 }
 
 export function StopCard({ index, onEdit, onOpenMenu }: StopCardProps) {
@@ -40,7 +40,7 @@ export function StopCard({ index, onEdit, onOpenMenu }: StopCardProps) {
             <Text variant="secondary">
               {joinDetails(stop.city, stop.lunchIncluded && 'lunch', stop.hotelName)}
             </Text>
-            <Text variant="secondary">{describeFee(stop.fee18, 18) ?? 'No fees yet'}</Text>
+            <Text variant="secondary">{describeFullRoundFee(stop.fee18)}</Text>
           </View>
         </Touchable>
         <IconButton

@@ -56,7 +56,7 @@ function GolferHeading({ registration }: { registration: OrganiserRegistration }
           user.handicap !== null && `Handicap ${formatHandicap(user.handicap)}`,
           user.gender !== 'unspecified' && GENDER_LABELS[user.gender],
         )}
-        trailing={<Avatar name={user.name} size="large" />}
+        trailing={<Avatar name={user.name} />}
       />
       <View className="flex-row flex-wrap items-center gap-2">
         <View>

@@ -32,7 +32,7 @@ test('WhatsApp gets the whole text of the chosen course', async () => {
   jest.mocked(openURL).mockResolvedValue(true);
   await renderAsOrganiser(PATH);
 
-  await pressControl('2 · Rawalpindi Golf Club', 'radio');
+  await pressControl('2 · Rawalpindi', 'radio');
   await pressControl('Share on WhatsApp');
 
   const url = new URL(jest.mocked(openURL).mock.lastCall?.[0] ?? '');

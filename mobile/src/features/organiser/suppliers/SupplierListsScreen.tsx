@@ -57,11 +57,7 @@ export function SupplierListsScreen() {
             <>
               <SegmentedTabs options={TABS} value={tab} onChange={setTab} />
               {tab === 'courses' && (
-                <StopChips
-                  stopNames={lists.courses.map(({ title }) => title)}
-                  stopIndex={stopIndex}
-                  onChange={setStopIndex}
-                />
+                <StopChips stops={lists.courses} stopIndex={stopIndex} onChange={setStopIndex} />
               )}
               <SupplierTotals list={list} golferCount={lists.golferCount} />
             </>

@@ -22,7 +22,7 @@ interface SheetChipsProps {
 export function SheetChips({ sheets, sheet, onStopChange }: SheetChipsProps) {
   return (
     <StopChips
-      stopNames={sheets.map(({ city }) => city)}
+      stops={sheets}
       stopIndex={sheets.indexOf(sheet)}
       onChange={(stopIndex) => onStopChange((sheets[stopIndex] ?? sheet).stopId)}
     />
