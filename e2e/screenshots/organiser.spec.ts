@@ -219,6 +219,13 @@ test('registrations', async ({ page }) => {
   await captureScreen(page, 'registration-end', { scrollToEnd: true });
 });
 
+test('the editor and a registration before they load', async ({ page }) => {
+  const { organiser, registration, hubPath } = await createBusyTour();
+  const registrationPath = `${hubPath}/registrations/${registration.id}`;
+  await captureQueryStates(page, organiser, `${hubPath}/edit`, 'editor-opening');
+  await captureQueryStates(page, organiser, registrationPath, 'registration');
+});
+
 test('the Organise tab', async ({ page }) => {
   const { organiser } = await createBusyTour();
   const cancelledTour = await createTour({ title: 'Monsoon Cup' }, organiser);

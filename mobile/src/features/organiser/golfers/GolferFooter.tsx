@@ -23,7 +23,7 @@ function WaitlistAction({ registration }: { registration: OrganiserRegistration 
           variant="outline"
           onPress={() => router.push(`/organiser/tours/${tourId}/edit?section=dates`)}
         />
-        <FooterNote text="The tour is full, so there is no place to give yet." />
+        <FooterNote text="Every place on the tour is taken." />
       </>
     );
   }

@@ -2,7 +2,17 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Badge, Button, FooterNote, ScreenHeading, Text } from '@/components';
+import {
+  Badge,
+  Button,
+  FooterNote,
+  ScreenHeading,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonHeading,
+  SkeletonRows,
+  Text,
+} from '@/components';
 import { getTourBadge } from '@/features/tours/tourStatus';
 import { useGetOrganiserTourQuery, type OrganiserTour } from '@/lib/api/generated';
 import { formatDateRange, formatRelativeDay, joinDetails } from '@/lib/formatting';
@@ -20,6 +30,15 @@ import { TourCounts } from './TourCounts';
 import { TourMenu } from './TourMenu';
 import { TourSettingsMenu } from './TourSettingsMenu';
 
+const SKELETON = (
+  <Skeleton>
+    <SkeletonHeading />
+    <SkeletonBlock className="h-24" />
+    <SkeletonBlock className="h-40" />
+    <SkeletonRows rowCount={3} />
+  </Skeleton>
+);
+
 export function TourHubScreen() {
   const { tourId } = useLocalSearchParams<{ tourId: string }>();
   const tourQuery = useGetOrganiserTourQuery({ tourId });
@@ -32,6 +51,7 @@ export function TourHubScreen() {
     <QueryScreen
       title="Organise"
       query={dashboardView.joinRefetch(tourQuery)}
+      skeleton={SKELETON}
       banner={isOnline && !tourQuery.error && dashboardView.banner}
       headerRight={
         loadedTour && loadedTour.status !== 'draft' && <ExportButton tour={loadedTour} />
