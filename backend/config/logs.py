@@ -11,16 +11,21 @@ logger = logging.getLogger("karwan.access")
 
 View = Callable[[HttpRequest], HttpResponse]
 
-# Errors from PostgreSQL and the SMTP server quote numbers. The lookbehind leaves UUIDs and ids intact.
-PHONE_PATTERN = re.compile(r"(?<![0-9a-f-])(?:\+?92|0)3\d{6}(\d{3})\b")
-INVITE_PATH_PATTERN = re.compile(r"/(join|invites)/[^<\s/][^\s/]*")
+# Errors from PostgreSQL and the SMTP server quote numbers. A UUID matches first, so that it stays intact.
+PHONE_PATTERN = re.compile(r"(?P<uuid>[0-9a-f-]{32,36})|(?:\+?92|0)3\d{6}(?P<last_digits>\d{3})")
+# A code can be typed with spaces. In the access log, the route's `<str:code>` is kept.
+INVITE_PATH_PATTERN = re.compile(r"/(join|invites)/[^<\s/][^\n/]*")
+
+
+def mask_phone_number(match: re.Match[str]) -> str:
+    return match["uuid"] or f"+92*******{match['last_digits']}"
 
 
 class RedactingFormatter(logging.Formatter):
     """Masks phone numbers and the invite codes in paths, in messages and tracebacks alike."""
 
     def format(self, record: logging.LogRecord) -> str:
-        line = PHONE_PATTERN.sub(r"+92*******\1", super().format(record))
+        line = PHONE_PATTERN.sub(mask_phone_number, super().format(record))
         return INVITE_PATH_PATTERN.sub(r"/\1/********", line)
 
 

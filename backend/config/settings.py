@@ -97,5 +97,8 @@ LOGGING = {
         # These log several lines for every request at INFO.
         "django_guid": {"level": "WARNING"},
         "psycopg.pool": {"level": "WARNING"},
+        # At DEBUG these log socket frames, which hold tokens, and job arguments, which hold sign-in codes.
+        "uvicorn": {"level": "INFO"},
+        "celery.pool": {"level": "INFO"},
     },
 }

@@ -60,7 +60,7 @@ class Server:
 
 
 class Stack:
-    def __init__(self, directory, cleanup):
+    def __init__(self, directory, cleanup, log_level):
         self.directory = directory
         self.cleanup = cleanup
         self.postgresql = PostgreSQL(directory)
@@ -69,6 +69,7 @@ class Stack:
         self.environment = {
             "PATH": os.environ["PATH"],
             "DJANGO_SETTINGS_MODULE": "config.settings",
+            "LOG_LEVEL": log_level,
             "SECRET_KEY": secrets.token_hex(32),
             "PUBLIC_URL": "https://karwan.example",
             "DATABASE_URL": self.postgresql.get_url("karwan"),
@@ -100,7 +101,8 @@ class Stack:
         return process
 
     def start_celery(self, command, *options):
-        return self.start_module(command, "celery", "--app=config", command, "--loglevel=INFO", *options)
+        log_option = f"--loglevel={self.environment['LOG_LEVEL']}"
+        return self.start_module(command, "celery", "--app=config", command, log_option, *options)
 
     def run_module(self, *arguments):
         """Run `python -m <arguments>` with the production settings, and return its output."""
@@ -118,7 +120,7 @@ class Stack:
 
 
 @contextmanager
-def run_stack(*, worker_counts):
+def run_stack(*, worker_counts, log_level="INFO"):
     """Yield a ready stack with one server for each of `worker_counts`, a Celery worker and beat."""
     with tempfile.TemporaryDirectory(prefix="karwan-") as directory_name, ExitStack() as cleanup:
         directory = Path(directory_name)
@@ -127,7 +129,7 @@ def run_stack(*, worker_counts):
         for name in IMAGE_CONTENTS:
             (directory / name).symlink_to(BASE_DIRECTORY / name)
 
-        stack = Stack(directory, cleanup)
+        stack = Stack(directory, cleanup, log_level)
         stack.start_services()
         stack.run_module("django", "migrate")
         stack.connect_orm()

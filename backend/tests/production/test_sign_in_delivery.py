@@ -1,3 +1,5 @@
+import re
+
 from django.utils import timezone
 
 from apps.accounts.models import SignInCode
@@ -11,8 +13,8 @@ def wait_for_worker_log(stack, text):
 
 def request_code_until_first_failure(stack, server, phone):
     request_id = post(server, "/auth/request-code", body={"phone": phone}).headers["X-Request-ID"]
-    # The first line that the worker logs for this request reports the failed attempt.
-    wait_for_worker_log(stack, request_id)
+    retry_pattern = re.compile(rf"request_id={request_id} Task .* retry")
+    wait_until(lambda: retry_pattern.search(stack.worker.read_log()), "the worker schedules a retry")
     return request_id
 
 
