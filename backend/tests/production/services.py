@@ -117,7 +117,9 @@ class SmsGateway:
         return self.code_by_address.get(f"{phone.removeprefix('+')}@sms.invalid")
 
     def start(self):
-        self.controller = Controller(self, hostname=LOOPBACK, port=self.port, server_hostname="sms.invalid")
+        self.controller = Controller(
+            self, hostname=LOOPBACK, port=self.port, server_hostname="sms.invalid", ready_timeout=60
+        )
         self.controller.start()
 
     def stop(self):
