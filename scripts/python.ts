@@ -13,7 +13,10 @@ export const pythonPath = path.join(
 function exitIfPackagesAreMissing(): void {
   const { status } = spawnSync(pythonPath, ['-c', 'import django, uvicorn']);
   if (status !== 0) {
-    console.error('The server’s Python packages are missing. Run: poetry -C backend install');
+    // Poetry installs into an active virtual environment instead of creating backend/.venv.
+    console.error(
+      'The server’s Python packages are missing. With no virtual environment active, run: poetry -C backend install',
+    );
     process.exit(1);
   }
 }

@@ -1,10 +1,10 @@
 from django.urls import path
 
-from config.urls import handler404, handler500
+from config.urls import handler400, handler404, handler500
 from config.urls import urlpatterns as production_urlpatterns
 from dev.views import ExpireDeadlineView, SampleGolfersView, TestSessionView
 
-__all__ = ["handler404", "handler500", "urlpatterns"]
+__all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
 
 urlpatterns = [
     *production_urlpatterns,

@@ -1,12 +1,12 @@
 from typing import Any
 
-import psycopg
-from django.core.management import BaseCommand, CommandError, call_command
+from django.core.management import BaseCommand, call_command
 from django.db import connection
 from psycopg import sql
 
 from apps.accounts.models import User
 from apps.tours.models import Tour
+from dev.postgresql import connect_to_server
 from dev.seed.sample_data import GOLFER_PHONE, ORGANISER_PHONE, create_sample_data
 
 
@@ -25,23 +25,7 @@ class Command(BaseCommand):
 
 
 def create_missing_database() -> None:
-    database = connection.settings_dict
-    try:
-        with psycopg.connect(
-            dbname="postgres",
-            host=database["HOST"] or None,
-            port=database["PORT"] or None,
-            user=database["USER"] or None,
-            password=database["PASSWORD"] or None,
-            connect_timeout=5,
-            autocommit=True,
-        ) as server:
-            if not server.execute(
-                "SELECT 1 FROM pg_database WHERE datname = %s", [database["NAME"]]
-            ).fetchone():
-                server.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database["NAME"])))
-    except psycopg.Error as error:
-        cause = str(error).splitlines()[0]
-        raise CommandError(
-            f"Start PostgreSQL, or set DATABASE_URL in .env to a role that can create databases ({cause})"
-        ) from error
+    database_name = connection.settings_dict["NAME"]
+    with connect_to_server() as server:
+        if not server.execute("SELECT 1 FROM pg_database WHERE datname = %s", [database_name]).fetchone():
+            server.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database_name)))

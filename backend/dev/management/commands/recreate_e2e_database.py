@@ -1,10 +1,11 @@
 from typing import Any
 
-import psycopg
 from django.core.management import call_command
 from django.core.management.base import BaseCommand, CommandError
 from django.db import connection
 from psycopg import sql
+
+from dev.postgresql import connect_to_server
 
 
 class Command(BaseCommand):
@@ -15,8 +16,7 @@ class Command(BaseCommand):
         if not database_name.endswith("_e2e"):
             raise CommandError(f"Refusing to drop {database_name}. Pass --settings dev.e2e_settings.")
 
-        parameters = {**connection.get_connection_params(), "dbname": "postgres"}
-        with psycopg.connect(**parameters, autocommit=True) as server:
+        with connect_to_server() as server:
             identifier = sql.Identifier(database_name)
             server.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(identifier))
             server.execute(sql.SQL("CREATE DATABASE {}").format(identifier))
