@@ -1,6 +1,12 @@
 # One machine with everything but the SMS gateway. Copy .env.example to .env first.
 name: karwan
 
+x-service: &service
+  restart: unless-stopped
+  # Unlike Docker's default driver, this one rotates its files.
+  logging:
+    driver: local
+
 x-application: &application
   build: ../backend
   env_file: .env
@@ -9,8 +15,7 @@ x-application: &application
     REDIS_URL: redis://redis:6379/0
 
 x-process: &process
-  <<: *application
-  restart: unless-stopped
+  <<: [*service, *application]
   stop_grace_period: 30s
   depends_on:
     migrate:
@@ -20,8 +25,8 @@ x-process: &process
 
 services:
   proxy:
+    <<: *service
     image: caddy:2-alpine
-    restart: unless-stopped
     environment:
       PUBLIC_URL: ${PUBLIC_URL:?Set PUBLIC_URL in .env}
     ports:
@@ -33,6 +38,7 @@ services:
 
   server:
     <<: *process
+    scale: 1
     healthcheck:
       test:
         - CMD
@@ -59,8 +65,10 @@ services:
         condition: service_healthy
 
   database:
+    <<: *service
     image: postgres:16-alpine
-    restart: unless-stopped
+    # By default an error is logged with its statement and key values, which can hold a phone number.
+    command: postgres -c log_min_error_statement=panic -c log_error_verbosity=terse
     environment:
       POSTGRES_USER: karwan
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}
@@ -73,8 +81,8 @@ services:
 
   # Queued jobs hold sign-in codes and nothing in Redis needs to survive, so it never writes to disk.
   redis:
+    <<: *service
     image: redis:7-alpine
-    restart: unless-stopped
     command: ['redis-server', '--save', '']
 
 volumes:
