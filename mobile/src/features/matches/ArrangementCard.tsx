@@ -17,7 +17,7 @@ function ArrangementMenu({ title, actions }: { title: string; actions: readonly 
   const [isOpen, setIsOpen] = useState(false);
 
   return (
-    <View className="-mr-2">
+    <View className="-mr-2 -mt-3 -mb-1">
       <IconButton plain icon="ellipsis-horizontal" label={title} onPress={() => setIsOpen(true)} />
       <ActionMenuSheet
         visible={isOpen}
@@ -56,17 +56,19 @@ export function ArrangementCard({
   return (
     <Card flush>
       <View className="gap-3 p-4">
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
-            <Text variant="heading">{title}</Text>
-            <Text variant="secondary">{subtitle}</Text>
+        <View>
+          <View className="flex-row items-start gap-2">
+            <Text variant="heading" className="flex-1">
+              {title}
+            </Text>
+            {menu && <ArrangementMenu {...menu} />}
           </View>
-          {menu && <ArrangementMenu {...menu} />}
+          <Text variant="secondary">{subtitle}</Text>
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <AvatarStack names={names} emptySlotCount={emptySlotCount} />
           {shareAmount !== undefined && (
-            <View accessible className="items-end">
+            <View accessible className="ml-auto items-end">
               <Text variant="strong">{formatMoney(shareAmount)}</Text>
               <Text variant="secondary">{names.length > 1 ? 'each' : 'until someone joins'}</Text>
             </View>
