@@ -27,6 +27,13 @@ const APPEARANCES: Record<NotificationType, { label: string; icon: IconName; ton
   reminder: { label: 'Reminder', icon: 'alarm-outline', tone: 'accent' },
 };
 
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
+/** The first letter sets a paragraph's direction, so a leading Urdu name would reverse the sentence. */
+function forceLeftToRight(sentence: string): string {
+  return /^[\u0600-\u06ff]/.test(sentence) ? `${LEFT_TO_RIGHT_MARK}${sentence}` : sentence;
+}
+
 export function NotificationCard({ notification }: { notification: Notification }) {
   const [markRead] = useMarkNotificationReadMutation();
   const { id, type, text, read, createdAt } = notification;
@@ -48,7 +55,7 @@ export function NotificationCard({ notification }: { notification: Notification 
         <View className="flex-row gap-3">
           <IconDisc icon={icon} tone={tone} />
           <View className="flex-1 gap-0.5">
-            <Text variant={read ? 'body' : 'strong'}>{text}</Text>
+            <Text variant={read ? 'body' : 'strong'}>{forceLeftToRight(text)}</Text>
             <Text variant="secondary">{details}</Text>
           </View>
           {!read && <View className="mt-2 h-2.5 w-2.5 rounded-full bg-primary" />}

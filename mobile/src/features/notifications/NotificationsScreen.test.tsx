@@ -137,3 +137,10 @@ describe('the push banner', () => {
     expect(screen.queryByText(BANNER_TITLE)).toBeNull();
   });
 });
+
+test('keeps a sentence that starts with an Urdu name left to right', async () => {
+  const text = 'محمد علی joined your group.';
+  await renderApp({ path, handlers: createListHandler(buildNotification({ text })) });
+
+  expect(await screen.findByText(`\u200e${text}`)).toBeOnTheScreen();
+});
