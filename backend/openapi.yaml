@@ -5893,6 +5893,9 @@ components:
           allOf:
           - $ref: '#/components/schemas/Registration'
           description: The golfer's newest, which may be cancelled.
+        willBeWaitlisted:
+          type: boolean
+          description: True for a draft of a tour that is full.
         group:
           allOf:
           - $ref: '#/components/schemas/MyGroup'
@@ -5922,6 +5925,7 @@ components:
       - registration
       - room
       - tour
+      - willBeWaitlisted
     SummaryAnnouncement:
       type: object
       properties:

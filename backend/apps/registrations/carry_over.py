@@ -1,8 +1,8 @@
-"""Starts a returning golfer's draft from the choices of their last tour."""
+"""Starts a returning golfer's draft from the choices that they last submitted."""
 
 from apps.accounts.models import User
 from apps.registrations.models import Registration, StopChoice
-from apps.registrations.selectors import select_active_registrations, select_stop_choices
+from apps.registrations.selectors import select_stop_choices
 from apps.tours.models import Tour
 
 
@@ -12,7 +12,7 @@ def build_draft(*, tour: Tour, user: User) -> tuple[Registration, list[StopChoic
     choices = [StopChoice(registration=draft, stop=stop) for stop in tour.stops.all()]
     previous_choice = (
         select_stop_choices()
-        .filter(registration__in=select_active_registrations().filter(user=user, submitted_at__isnull=False))
+        .filter(registration__user=user, registration__submitted_at__isnull=False)
         .select_related("registration")
         .order_by("-registration__submitted_at", "stop__order")
         .first()

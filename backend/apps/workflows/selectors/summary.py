@@ -5,7 +5,13 @@ from apps.announcements.models import Announcement
 from apps.announcements.services import RECIPIENT_STATUSES
 from apps.invoices.calculation import calculate_invoice
 from apps.payments.selectors import load_payments
-from apps.registrations.selectors import get_registration, get_waitlist_position, load_stop_choices
+from apps.registrations.models import RegistrationStatus
+from apps.registrations.selectors import (
+    count_places_left,
+    get_registration,
+    get_waitlist_position,
+    load_stop_choices,
+)
 from apps.tours.models import Tour
 from apps.workflows.selectors.arrangements import load_arrangements
 from apps.workflows.selectors.companions import (
@@ -25,6 +31,7 @@ from apps.workflows.selectors.registration_details import RegistrationDetails
 class Summary:
     tour: Tour
     registration: RegistrationDetails
+    will_be_waitlisted: bool
     group: MyGroup | None
     car: MyCar | None
     room: MyRoom | None
@@ -35,6 +42,7 @@ class Summary:
 def build_summary(*, tour_id: UUID, user_id: UUID) -> Summary:
     registration = get_registration(tour_id=tour_id, user_id=user_id, include_cancelled=True)
     tour = registration.tour
+    is_draft = registration.status == RegistrationStatus.DRAFT
     arrangements = load_arrangements(tour_id=tour_id, user_ids=[user_id])[user_id]
     group, carpool, room = arrangements.group, arrangements.carpool, arrangements.room
     choices = load_stop_choices(registration_ids=[registration.id])[registration.id]
@@ -55,6 +63,7 @@ def build_summary(*, tour_id: UUID, user_id: UUID) -> Summary:
             group_id=group.group.id if group else None,
             waitlist_position=get_waitlist_position(registration=registration),
         ),
+        will_be_waitlisted=is_draft and count_places_left(tour=tour) == 0,
         group=build_my_group(user_id=user_id, roster=group) if group else None,
         car=build_my_car(registration=registration, carpool=carpool) if carpool else None,
         room=build_my_room(tour=tour, occupant=room) if room else None,

@@ -14,6 +14,7 @@ from apps.workflows.serializers.registrations import RegistrationSerializer
 class SummarySerializer(serializers.Serializer):
     tour = TourSerializer()
     registration = RegistrationSerializer(help_text="The golfer's newest, which may be cancelled.")
+    will_be_waitlisted = serializers.BooleanField(help_text="True for a draft of a tour that is full.")
     group = MyGroupSerializer(allow_null=True)
     car = MyCarSerializer(allow_null=True)
     room = MyRoomSerializer(allow_null=True)

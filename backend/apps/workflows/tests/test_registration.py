@@ -198,3 +198,9 @@ def test_an_account_without_a_profile_cannot_register(tour):
     golfer = Golfer(tour, UserFactory(name="", profile_completed_at=None))
 
     assert get_refusal(golfer.post("registration", notesAccepted=True)) == (409, "profile_incomplete")
+
+
+def test_registering_again_starts_from_the_cancelled_choices(bilal):
+    bilal.post("registration/cancel")
+
+    assert bilal.post("registration", notesAccepted=True).json()["departureCity"] == "Lahore"

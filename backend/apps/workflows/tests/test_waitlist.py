@@ -55,3 +55,11 @@ def test_a_cancellation_after_the_deadline_promotes_nobody(tour, bilal, waiting_
     bilal.post("registration/cancel")
 
     assert list_standings(waiting_golfers[:1]) == [("waitlisted", 1)]
+
+
+@pytest.mark.parametrize(("capacity", "expected_warning"), [(1, True), (2, False), (None, False)])
+def test_a_draft_is_warned_when_the_tour_is_full(tour, bilal, create_golfer, capacity, expected_warning):
+    tour.capacity = capacity
+    tour.save()
+
+    assert create_golfer(status="draft").get("summary")["willBeWaitlisted"] is expected_warning

@@ -8,12 +8,18 @@ import type { SaveStatus } from '@/lib/sync/selectors';
 
 interface SubmitFooterProps {
   tour: Tour;
+  willBeWaitlisted: boolean;
   saveStatus: SaveStatus;
   /** The first missing or invalid choice. */
   choiceError: string | undefined;
 }
 
-export function SubmitFooter({ tour, saveStatus, choiceError }: SubmitFooterProps) {
+export function SubmitFooter({
+  tour,
+  willBeWaitlisted,
+  saveStatus,
+  choiceError,
+}: SubmitFooterProps) {
   const isOnline = useIsOnline();
   const [submitRegistration, { error }] = useSubmitRegistrationMutation();
 
@@ -31,12 +37,15 @@ export function SubmitFooter({ tour, saveStatus, choiceError }: SubmitFooterProp
   }
 
   const disabledReason = getDisabledReason();
+  const submitNote = willBeWaitlisted
+    ? 'The tour is full, so you will join the waitlist'
+    : 'You can edit until registration closes';
 
   return (
     <>
       {error && !disabledReason && <Banner tone="danger" message={toRequestError(error).message} />}
       <Button label="Submit" disabled={!!disabledReason} onPress={handleSubmit} />
-      <FooterNote text={disabledReason ?? 'You can edit until registration closes'} />
+      <FooterNote text={disabledReason ?? submitNote} />
       {tour.status !== 'open' && (
         <Button compact variant="text" label="Back to Home" onPress={() => router.dismissTo('/')} />
       )}

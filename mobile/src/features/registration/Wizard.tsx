@@ -74,7 +74,14 @@ export function Wizard({ summary, requestedStep, queryBanner }: WizardProps) {
 
   function renderFooter(): ReactNode {
     if (step === STEPS.review && isDraft) {
-      return <SubmitFooter tour={tour} saveStatus={saveStatus} choiceError={firstError} />;
+      return (
+        <SubmitFooter
+          tour={tour}
+          willBeWaitlisted={summary.willBeWaitlisted}
+          saveStatus={saveStatus}
+          choiceError={firstError}
+        />
+      );
     }
     const { label, navigate } = getStepAction();
     const estimateLabel = isDraft ? 'Estimated so far' : 'Estimated total';

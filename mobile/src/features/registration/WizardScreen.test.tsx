@@ -45,6 +45,12 @@ describe('opening', () => {
     expect(screen).toHavePathname('/tours/tour-1');
   });
 
+  test('warns before Submit that a full tour means the waitlist', async () => {
+    await renderWizard({ registration: { currentStep: 5 }, summary: { willBeWaitlisted: true } });
+
+    expect(screen.getByText('The tour is full, so you will join the waitlist')).toBeOnTheScreen();
+  });
+
   test('does not edit a cancelled registration', async () => {
     await renderWizard({ registration: { status: 'cancelled' } });
 
