@@ -30,7 +30,16 @@ function selectSummaryWith(state: RootState, registration: Registration): Summar
   // A new draft has no arrangements, so the wizard can open without another request.
   const tour = getTour.select({ tourId })(state).data;
   if (!tour || registration.status !== 'draft') return undefined;
-  return { tour, registration, group: null, car: null, room: null, flights: [], announcements: [] };
+  return {
+    tour,
+    registration,
+    willBeWaitlisted: tour.placesLeft === 0,
+    group: null,
+    car: null,
+    room: null,
+    flights: [],
+    announcements: [],
+  };
 }
 
 /** Writes the wizard's step to the cached tour cards, which an autosave does not refetch. */
