@@ -18,6 +18,7 @@ from apps.workflows.selectors.ranking import (
     Selection,
     describe_departure,
     join_reasons,
+    list_candidates,
 )
 
 
@@ -92,25 +93,10 @@ def list_seat_seekers(
         tour=OuterRef("tour"),
         user=OuterRef("user"),
     )
-    seekers = (
-        select_participants()
-        .filter(
-            ~Exists(excluding_seats),
-            tour_id__in=cars,
-            transport_mode=TransportMode.NEED_SEAT,
-            user__name__icontains=selection.search,
-        )
-        .order_by("submitted_at", "id")
-        .values_list(
-            "tour_id",
-            "departure_city",
-            "user_id",
-            "user__name",
-            "user__club_name",
-            "user__handicap",
-            named=True,
-        )
+    available_registrations = select_participants().filter(
+        ~Exists(excluding_seats), tour_id__in=cars, transport_mode=TransportMode.NEED_SEAT
     )
+    seekers = list_candidates(registrations=available_registrations, search=selection.search)
     ranked_seekers = sorted(
         seekers, key=lambda seeker: seeker.departure_city != cars[seeker.tour_id].departure_city
     )
@@ -119,12 +105,10 @@ def list_seat_seekers(
             id=seeker.user_id,
             tour_id=seeker.tour_id,
             kind=OptionKind.SEAT_SEEKER,
-            golfer=GolferProfile(
-                seeker.user_id, seeker.user__name, seeker.user__club_name, seeker.user__handicap
-            ),
+            golfer=seeker.profile,
             reason=join_reasons(
                 describe_departure(city=seeker.departure_city, own_city=cars[seeker.tour_id].departure_city),
-                seeker.user__club_name,
+                seeker.club_name,
             ),
             car_id=cars[seeker.tour_id].id,
             bill_effect=calculate_occupancy_effect(

@@ -8,16 +8,18 @@ from collections import Counter
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass, field
 from decimal import Decimal
-from typing import ClassVar, TypeVar
+from typing import ClassVar, NamedTuple, TypeVar
 from uuid import UUID
 
 from django.db import models
+from django.db.models import QuerySet
 
 from apps.accounts.models import User
 from apps.common.match_requests import ACTIVE_STATUSES, RequestStatus
 from apps.common.paging import Page
 from apps.groups.models import GroupMemberStatus
 from apps.groups.selectors import select_joined_members
+from apps.registrations.models import Registration
 from apps.tours.models import Stop
 from apps.workflows.selectors.bill_effects import BillEffect
 
@@ -99,6 +101,31 @@ class TopSuggestions:
 
 
 Selection = ListPage | TopSuggestions
+
+
+class Candidate(NamedTuple):
+    tour_id: UUID
+    departure_city: str
+    user_id: UUID
+    name: str
+    club_name: str
+    handicap: Decimal | None
+
+    @property
+    def profile(self) -> GolferProfile:
+        return GolferProfile(self.user_id, self.name, self.club_name, self.handicap)
+
+
+def list_candidates(*, registrations: QuerySet[Registration], search: str) -> list[Candidate]:
+    """Return the golfers of `registrations` whose name contains `search`, earliest submission first."""
+    rows = (
+        registrations.filter(user__name__icontains=search)
+        .order_by("submitted_at", "id")
+        .values_list(
+            "tour_id", "departure_city", "user_id", "user__name", "user__club_name", "user__handicap"
+        )
+    )
+    return [Candidate(*row) for row in rows]
 
 
 def load_group_mates(*, user: User, tour_ids: Sequence[UUID]) -> set[tuple[UUID, UUID]]:

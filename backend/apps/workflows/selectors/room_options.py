@@ -11,12 +11,12 @@ from apps.registrations.selectors import select_participants
 from apps.rooms.models import RoomOccupant, RoomShare
 from apps.workflows.selectors.bill_effects import calculate_sharing_effect
 from apps.workflows.selectors.ranking import (
-    GolferProfile,
     MatchOption,
     OptionKind,
     Selection,
     describe_departure,
     join_reasons,
+    list_candidates,
 )
 
 
@@ -40,26 +40,15 @@ def list_room_options(
         tour=OuterRef("tour"),
         status__in=selection.excluded_statuses,
     )
-    candidates = (
-        select_participants()
-        .filter(
-            tour_id__in=own,
-            room_type=RoomType.SHARED,
-            user__gender=user.gender,
-            user__name__icontains=selection.search,
-        )
-        .filter(~Exists(occupants), ~Exists(shares_with_user), ~Q(user=user))
-        .order_by("submitted_at", "id")
-        .values_list(
-            "tour_id",
-            "departure_city",
-            "user_id",
-            "user__name",
-            "user__club_name",
-            "user__handicap",
-            named=True,
-        )
+    available_registrations = select_participants().filter(
+        ~Exists(occupants),
+        ~Exists(shares_with_user),
+        ~Q(user=user),
+        tour_id__in=own,
+        room_type=RoomType.SHARED,
+        user__gender=user.gender,
     )
+    candidates = list_candidates(registrations=available_registrations, search=selection.search)
 
     def is_own_club(club_name: str) -> bool:
         return user.is_club_member and club_name.casefold() == user.club_name.casefold()
@@ -68,7 +57,7 @@ def list_room_options(
         candidates,
         key=lambda row: (
             (row.tour_id, row.user_id) not in group_mates,
-            not is_own_club(row.user__club_name),
+            not is_own_club(row.club_name),
             row.departure_city != own[row.tour_id].departure_city,
         ),
     )
@@ -77,10 +66,10 @@ def list_room_options(
             id=row.user_id,
             tour_id=row.tour_id,
             kind=OptionKind.ROOM_MATE,
-            golfer=GolferProfile(row.user_id, row.user__name, row.user__club_name, row.user__handicap),
+            golfer=row.profile,
             reason=join_reasons(
                 "Same group" if (row.tour_id, row.user_id) in group_mates else None,
-                "Same club" if is_own_club(row.user__club_name) else None,
+                "Same club" if is_own_club(row.club_name) else None,
                 describe_departure(city=row.departure_city, own_city=own[row.tour_id].departure_city),
             ),
             bill_effect=calculate_sharing_effect(tour=own[row.tour_id].tour),
